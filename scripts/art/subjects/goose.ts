@@ -4,7 +4,13 @@ import { transformSheet, type Sheet } from '../engine/sheet';
 import { parsePoints } from '../engine/spline';
 import { WHITE_FILL } from './animal';
 import { paintGooseFace, paintLeafHat, traceGooseHead, type GooseExpression } from './gooseHead';
-import { FEATHER_CONTOUR, FEATHER_SHADE, paintFoldedWing, paintRaisedWing } from './gooseWing';
+import {
+  FEATHER_CONTOUR,
+  FEATHER_SHADE,
+  paintFoldedWing,
+  paintRaisedWing,
+  paintScratchingWing,
+} from './gooseWing';
 
 export interface GoosePose {
   expression?: GooseExpression;
@@ -93,9 +99,7 @@ export function paintGoose(sheet: Sheet, pose: GoosePose = {}): void {
       paintRaisedWing(transformSheet(sheet, { x: -6, y: -86, scale: 1.1, rotation: 0.26 }));
       break;
     case 'scratching':
-      paintRaisedWing(
-        transformSheet(sheet, { x: 44, y: -96, scale: 1.02, rotation: 0.1, isMirrored: true }),
-      );
+      paintScratchingWing(sheet);
       break;
   }
 }

@@ -49,6 +49,18 @@ const RAISED_WING: WingShape = {
   coverts: ['-6,-132 16,-134 16,-110', '4,-100 26,-96 18,-74', '4,-64 22,-56 12,-36'],
 };
 
+const SCRATCHING_WING: WingShape = {
+  leadingEdge: '92,-84 120,-170 100,-280 40,-364 -34,-396',
+  featherTips: [
+    '-34,-396 -38,-374 0,-346',
+    '0,-346 -42,-354 -40,-330 6,-304',
+    '6,-304 -22,-302 -12,-280 24,-260',
+    '24,-260 24,-204 0,-144 -30,-96',
+  ],
+  featherGaps: ['0,-346 36,-318 64,-276', '6,-304 34,-282 56,-248'],
+  coverts: ['48,-196 62,-212 78,-196', '34,-154 50,-170 64,-154', '70,-150 84,-164 96,-148'],
+};
+
 function paintWing(sheet: Sheet, shape: WingShape): void {
   const mask = paintWash(sheet, [shape.leadingEdge, ...shape.featherTips].join(' '), WHITE_FILL);
   for (const gap of shape.featherGaps) {
@@ -88,4 +100,9 @@ export function paintFoldedWing(sheet: Sheet): void {
 /** Paints a spread wing from the shoulder at the origin to its tip at (112, -262). */
 export function paintRaisedWing(sheet: Sheet): void {
   paintWing(sheet, RAISED_WING);
+}
+
+/** Paints a wing that reaches the back of the head, in the coordinates of the goose's body. */
+export function paintScratchingWing(sheet: Sheet): void {
+  paintWing(sheet, SCRATCHING_WING);
 }

@@ -1,0 +1,64 @@
+import type { Canvas } from '@napi-rs/canvas';
+
+import type { RgbColor } from '../../colorContrast';
+import { checkTotalSize, type Artwork } from './artwork';
+import { renderCutout } from './cutout';
+import { blurField, createField } from './field';
+import { encodeWebp, resizeCanvas } from './image';
+import { clamp } from './math';
+import { createSheet, renderSheet, transformSheet, type Sheet } from './sheet';
+
+/** Sheet pixels per output pixel. */
+const OVERSAMPLING_FACTOR = 1.5;
+/** Between the page colour #F6F0E1 and the card colour #FFFCF3. */
+const ILLUSTRATION_PAPER_COLOR: RgbColor = [250, 245, 233];
+/** Pixels of at least this optical density are opaque. */
+const OPAQUE_DENSITY = 0.06;
+/** WebP stores alpha losslessly, so fewer levels make a smaller file. */
+const ALPHA_STEP_COUNT = 8;
+
+interface IllustrationDefinition {
+  width: number;
+  height: number;
+  maxKilobytes: number;
+  /** The local coordinates of `sheet` are output pixels. */
+  paint: (sheet: Sheet) => void;
+}
+
+function createPigmentMask({ width, height, density }: Sheet): Float32Array {
+  const opacity = createField(width, height, (x, y) => {
+    const offset = (y * width + x) * 3;
+    const channelDensities = density.subarray(offset, offset + 3).map(Math.abs);
+    return clamp(Math.max(...channelDensities) / OPAQUE_DENSITY);
+  });
+  const blurredOpacity = blurField(opacity, width, height, 3);
+  return opacity.map((value, index) => Math.max(value, blurredOpacity[index]));
+}
+
+function quantizeAlpha(canvas: Canvas): void {
+  const context = canvas.getContext('2d');
+  const image = context.getImageData(0, 0, canvas.width, canvas.height);
+  const { data } = image;
+  const step = 255 / ALPHA_STEP_COUNT;
+  for (let index = 3; index < data.length; index += 4) {
+    data[index] = Math.round(data[index] / step) * step;
+  }
+  context.putImageData(image, 0, 0);
+}
+
+/** Defines a picture for paper-coloured screens. Unpainted paper is transparent. */
+export function defineIllustration(definition: IllustrationDefinition): Artwork {
+  const { width, height, maxKilobytes, paint } = definition;
+  return {
+    render: async (id) => {
+      const sheet = createSheet(width * OVERSAMPLING_FACTOR, height * OVERSAMPLING_FACTOR);
+      paint(transformSheet(sheet, { scale: OVERSAMPLING_FACTOR }));
+      const painting = renderSheet(sheet, ILLUSTRATION_PAPER_COLOR);
+      const cutout = renderCutout(sheet, createPigmentMask(sheet), painting);
+      const canvas = resizeCanvas(cutout, width, height);
+      quantizeAlpha(canvas);
+      const files = [{ path: `assets/illustrations/${id}.webp`, bytes: encodeWebp(canvas) }];
+      return { files, checks: [checkTotalSize(files, maxKilobytes)] };
+    },
+  };
+}

@@ -1,0 +1,50 @@
+import { paintStroke, paintWash } from '../engine/brush';
+import { defineIllustration } from '../engine/illustration';
+import { MALACHITE, SAP_GREEN, VERMILION, mixPigments } from '../engine/pigments';
+import { transformSheet, type Sheet } from '../engine/sheet';
+import { WHITE_FILL } from '../subjects/animal';
+import { paintGlyph } from '../subjects/glyphs';
+import { paintRoundWash } from '../subjects/roundWash';
+import { paintWritingBrush } from '../subjects/writingBrush';
+
+const CELL_EDGES = ['-50,-50 50,-50', '50,-50 50,50', '50,50 -50,50', '-50,50 -50,-50'];
+const RULE = { pigment: VERMILION, pressure: 1, roughness: 0.5 };
+
+/** Paints a 田字格 practice cell of side 100 around the origin. */
+function paintCell(sheet: Sheet): void {
+  paintWash(sheet, CELL_EDGES.join(' '), { ...WHITE_FILL, isPolygon: true, roughness: 0.5 });
+  for (let index = 0; index < 4; index++) {
+    const quadrant = transformSheet(sheet, { rotation: (index * Math.PI) / 2 });
+    for (const dash of ['0,0 7,0', '17,0 27,0', '37,0 48,0']) {
+      paintStroke(quadrant, dash, { ...RULE, width: 3, density: 0.55 });
+    }
+  }
+  for (const edge of CELL_EDGES) {
+    paintStroke(sheet, edge, {
+      ...RULE,
+      width: 6.5,
+      density: 1.2,
+      pressure: [1, 0.75, 1],
+      opacity: 1,
+    });
+  }
+}
+
+function paintScene(sheet: Sheet): void {
+  paintRoundWash(sheet, 142, mixPigments(MALACHITE, SAP_GREEN, 0.3), 0.66);
+  const firstCell = transformSheet(sheet, { x: -90, y: 34, scale: 0.74, rotation: -0.06 });
+  paintCell(firstCell);
+  paintGlyph(transformSheet(firstCell, { scale: 0.8 }), '山');
+  const lastCell = transformSheet(sheet, { x: 90, y: 34, scale: 0.74, rotation: 0.06 });
+  paintCell(lastCell);
+  paintGlyph(transformSheet(lastCell, { scale: 0.8 }), '月');
+  paintCell(transformSheet(sheet, { y: 38, scale: 0.92 }));
+  paintWritingBrush(transformSheet(sheet, { x: -2, y: 26, scale: 0.9, rotation: 0.52 }));
+}
+
+export const artwork = defineIllustration({
+  width: 300,
+  height: 300,
+  maxKilobytes: 18,
+  paint: (sheet) => paintScene(transformSheet(sheet, { x: 150, y: 150 })),
+});

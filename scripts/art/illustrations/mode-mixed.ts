@@ -1,0 +1,75 @@
+import { LEAF_PRESSURE, paintDot, paintStroke } from '../engine/brush';
+import { defineIllustration } from '../engine/illustration';
+import {
+  GAMBOGE,
+  MALACHITE,
+  OCHRE,
+  SAP_GREEN,
+  VERMILION,
+  WHITE,
+  createPigment,
+  mixPigments,
+  type Pigment,
+} from '../engine/pigments';
+import { transformSheet, type Sheet } from '../engine/sheet';
+import { WHITE_FILL } from '../subjects/animal';
+import { paintOutlinedShape } from '../subjects/outlinedShape';
+import { paintRoundWash } from '../subjects/roundWash';
+
+const BLADE_PIGMENTS = [
+  createPigment(78, 136, 196),
+  mixPigments(MALACHITE, SAP_GREEN, 0.3),
+  mixPigments(OCHRE, GAMBOGE, 0.75),
+  WHITE,
+];
+const BLADE_CONTOUR = { width: 5, roughness: 0.5, bleed: 1, dryness: [0, 0.2, 0.3] };
+const BREEZE_ARCS = ['-112,36 -90,74 -52,98', '64,-108 98,-82 116,-48'];
+
+function paintBlade(sheet: Sheet, pigment: Pigment): void {
+  paintOutlinedShape(sheet, {
+    edges: ['0,0 0,-108', '0,-108 -26,-76 -48,-44', '-48,-44 0,0'],
+    fill: { pigment, density: 0.5, mottle: 0.6, roughness: 0.5 },
+    contour: BLADE_CONTOUR,
+  });
+}
+
+function paintFold(sheet: Sheet, pigment: Pigment): void {
+  paintOutlinedShape(sheet, {
+    edges: ['0,0 -4,-54 0,-108', '0,-108 36,-82 46,-46 0,0'],
+    fill: { pigment, density: 1.15, mottle: 0.6, roughness: 0.5 },
+    contour: BLADE_CONTOUR,
+  });
+}
+
+function paintScene(sheet: Sheet): void {
+  paintRoundWash(sheet, 142, VERMILION, 0.56);
+  for (const arc of BREEZE_ARCS) {
+    paintStroke(sheet, arc, { ...WHITE_FILL, width: 7, pressure: LEAF_PRESSURE, roughness: 0.5 });
+  }
+  paintOutlinedShape(sheet, {
+    edges: ['-6,-16 16,138', '16,138 29,136', '29,136 6,-16'],
+    fill: { pigment: mixPigments(OCHRE, GAMBOGE, 0.4), density: 0.7, isPolygon: true },
+    contour: { ...BLADE_CONTOUR, width: 4 },
+  });
+  const hub = transformSheet(sheet, { y: -16, rotation: 0.35 });
+  for (const paintLayer of [paintBlade, paintFold]) {
+    BLADE_PIGMENTS.forEach((pigment, index) => {
+      paintLayer(transformSheet(hub, { rotation: (index * Math.PI) / 2 }), pigment);
+    });
+  }
+  paintDot(hub, 0, 0, 13, {
+    pigment: VERMILION,
+    density: 1.3,
+    opacity: 1,
+    jitter: 0.02,
+    rim: 1.2,
+    roughness: 0.3,
+  });
+}
+
+export const artwork = defineIllustration({
+  width: 300,
+  height: 300,
+  maxKilobytes: 18,
+  paint: (sheet) => paintScene(transformSheet(sheet, { x: 150, y: 150 })),
+});

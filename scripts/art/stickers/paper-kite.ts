@@ -1,0 +1,45 @@
+import { paintStroke, paintWash } from '../engine/brush';
+import { OCHRE, VERMILION, createPigment } from '../engine/pigments';
+import { transformSheet, type Sheet } from '../engine/sheet';
+import { defineSticker } from '../engine/sticker';
+import { WHITE_FILL } from '../subjects/animal';
+import { paintKite, paintKiteString } from '../subjects/kite';
+import { paintRoundWash } from '../subjects/roundWash';
+
+const SKY_BLUE = createPigment(96, 176, 228);
+const CLOUD =
+  '-84,22 -88,-4 -56,-16 -56,-16 -36,-46 4,-44 20,-20 20,-20 50,-24 66,-2 66,-2 96,6 84,26 0,30';
+
+function paintBackground(sheet: Sheet): void {
+  paintRoundWash(sheet, 262, SKY_BLUE, 0.5);
+  for (const transform of [
+    { x: -150, y: -160, scale: 0.8 },
+    { x: -10, y: 210, scale: 0.7 },
+  ]) {
+    paintWash(transformSheet(sheet, transform), CLOUD, { ...WHITE_FILL, bleed: 4, softness: 0.4 });
+  }
+}
+
+function paintReel(sheet: Sheet): void {
+  const wood = { pigment: OCHRE, density: 1.5, opacity: 1, pressure: 1, rim: 1, side: 0.3 };
+  paintStroke(sheet, '0,-50 0,92', { ...wood, width: 17 });
+  paintWash(sheet, '-26,-30 26,-30 32,0 26,30 -26,30 -32,0', WHITE_FILL);
+  for (const y of [-20, -10, 0, 10, 20]) {
+    paintKiteString(transformSheet(sheet, { y }), '-31,-3 0,3 31,0', 3.4);
+  }
+  for (const flange of ['-38,-33 38,-33', '-38,35 38,35']) {
+    paintStroke(sheet, flange, { ...wood, width: 16, pigment: VERMILION, density: 1.1 });
+  }
+}
+
+function paintSubject(sheet: Sheet): void {
+  paintKite(transformSheet(sheet, { x: 0, y: -86, scale: 0.98, rotation: -0.24, seed: 2 }));
+  paintKiteString(sheet, '0,-86 -34,20 -90,110 -160,160', 5.5);
+  paintReel(transformSheet(sheet, { x: -184, y: 176, rotation: -0.5 }));
+}
+
+export const artwork = defineSticker({
+  transform: { x: 366, y: 382 },
+  paintBackground,
+  paintSubject,
+});

@@ -1,0 +1,234 @@
+import { defineBackdrop } from '../engine/backdrop';
+import { LEAF_PRESSURE, paintDot, paintStroke } from '../engine/brush';
+import { lerp, smoothstep } from '../engine/math';
+import {
+  GAMBOGE,
+  INDIGO,
+  INK,
+  MALACHITE,
+  OCHRE,
+  ORANGE,
+  ROUGE,
+  SAP_GREEN,
+  VERMILION,
+  WHITE,
+  mixPigments,
+} from '../engine/pigments';
+import { transformSheet, type Sheet } from '../engine/sheet';
+import { parsePoints, type Point } from '../engine/spline';
+import { BARK } from '../subjects/bark';
+import { paintBoatman } from '../subjects/boatman';
+import { paintCliff, type Cliff } from '../subjects/cliff';
+import { paintDistantGibbon } from '../subjects/distantGibbon';
+import { paintFarRidge } from '../subjects/farRidge';
+import { paintGradedWash } from '../subjects/gradedWash';
+import { paintInHaze } from '../subjects/haze';
+import type { MountainPalette } from '../subjects/mountain';
+import { paintPineFoliage } from '../subjects/pine';
+import { paintPoet } from '../subjects/poet';
+import { paintReflection } from '../subjects/reflection';
+import { paintRiverJunk } from '../subjects/riverJunk';
+import { paintScrollCloud } from '../subjects/scrollCloud';
+
+const JADE = mixPigments(MALACHITE, INDIGO, 0.15);
+const DARK_JADE = mixPigments(JADE, INK, 0.3);
+const DAWN_PINK = mixPigments(ROUGE, ORANGE, 0.3);
+const DAWN_GOLD = mixPigments(ORANGE, GAMBOGE, 0.3);
+const GREEN_ROCK: MountainPalette = {
+  base: OCHRE,
+  slope: mixPigments(SAP_GREEN, MALACHITE, 0.55),
+  summit: mixPigments(MALACHITE, INDIGO, 0.25),
+};
+const LEFT_BANK = { facing: 1, palette: GREEN_ROCK } satisfies Partial<Cliff>;
+const RIGHT_BANK = { facing: -1, palette: GREEN_ROCK } satisfies Partial<Cliff>;
+
+const FAR_CLIFFS: Cliff[] = [
+  {
+    ...LEFT_BANK,
+    skyline: '-40,1400 120,1300 200,1180 290,1170 330,1290 345,1420 400,1460 425,1620 460,1800',
+    baseY: 1850,
+    mistHeight: 380,
+    strength: 0.5,
+  },
+  {
+    ...RIGHT_BANK,
+    skyline: '735,1960 765,1800 790,1600 810,1480 870,1440 895,1310 970,1270 1060,1380 1210,1440',
+    baseY: 1990,
+    mistHeight: 160,
+    strength: 0.5,
+  },
+  {
+    ...LEFT_BANK,
+    skyline: '-40,690 40,660 100,720 118,900 175,950 198,1150 215,1330 265,1390 290,1700',
+    baseY: 1720,
+    mistHeight: 420,
+    strength: 0.85,
+  },
+  {
+    ...RIGHT_BANK,
+    skyline: '930,1700 955,1420 985,1180 1040,1130 1060,930 1120,850 1210,880',
+    baseY: 1720,
+    mistHeight: 420,
+    strength: 0.85,
+  },
+];
+const NEAR_CLIFFS: Cliff[] = [
+  {
+    ...LEFT_BANK,
+    skyline: '150,1830 250,1770 320,1780 348,1850 390,1880 420,1960',
+    baseY: 1975,
+    mistHeight: 90,
+    strength: 0.45,
+  },
+  {
+    ...LEFT_BANK,
+    skyline:
+      '-40,1330 20,1320 52,1400 62,1560 72,1690 130,1716 205,1740 232,1870 270,1920 300,2090',
+    baseY: 2100,
+    mistHeight: 26,
+    strength: 0.95,
+  },
+  {
+    ...RIGHT_BANK,
+    skyline:
+      '930,2130 960,2000 1005,1950 1022,1780 1060,1722 1102,1690 1112,1540 1135,1440 1210,1420',
+    baseY: 2140,
+    mistHeight: 26,
+    strength: 0.95,
+  },
+  {
+    ...LEFT_BANK,
+    skyline: '-40,1960 50,1950 110,1990 132,2130 190,2180 215,2330 290,2390 340,2560',
+    baseY: 2640,
+    mistHeight: 60,
+    strength: 1.2,
+  },
+  {
+    ...RIGHT_BANK,
+    skyline: '900,2560 945,2440 1020,2400 1055,2260 1120,2200 1210,2210',
+    baseY: 2620,
+    mistHeight: 60,
+    strength: 1.2,
+  },
+];
+const CLOUDS = [
+  { x: 250, y: 1660, scale: 1.05, pigment: DAWN_PINK, density: 0.24 },
+  { x: 980, y: 1560, scale: 0.95, isMirrored: true, pigment: DAWN_GOLD, density: 0.32 },
+  { x: 70, y: 1080, scale: 0.85, pigment: DAWN_GOLD, density: 0.26 },
+  { x: 1080, y: 560, scale: 1, isMirrored: true, pigment: DAWN_PINK, density: 0.22 },
+];
+const WAKE = [
+  '140,12 122,5 90,16 30,22 -40,21 -130,19',
+  '156,22 128,19 90,30 20,37',
+  '-84,28 -130,31 -170,26 -216,30',
+];
+
+function paintDawn(sheet: Sheet): void {
+  paintGradedWash(sheet, -20, 860, DAWN_PINK, 0.1);
+  paintDot(sheet, 600, 1620, 380, {
+    aspect: 0.75,
+    pigment: DAWN_PINK,
+    density: 0.08,
+    bleed: 90,
+    softness: 1,
+  });
+  paintDot(sheet, 682, 1752, 60, {
+    jitter: 0.008,
+    pigment: ORANGE,
+    density: 0.62,
+    bleed: 6,
+    halo: 0.14,
+    load: (_, y) => smoothstep(1860, 1690, y),
+  });
+}
+
+function paintCliffs(sheet: Sheet, cliffs: readonly Cliff[]): void {
+  cliffs.forEach((cliff, seed) => paintCliff(transformSheet(sheet, { seed }), cliff));
+}
+
+function paintCurrent(sheet: Sheet): void {
+  const { random } = sheet;
+  paintGradedWash(sheet, 2560, 1640, JADE, 0.4);
+  for (let row = 0; row < 24; row++) {
+    const y = 1960 + row * 24;
+    const size = lerp(0.4, 1.4, smoothstep(1900, 2500, y));
+    const startX = 170 + (row % 3) * 220 + random(-80, 80);
+    const traceRipple = (offsetY: number): Point[] =>
+      [0, 1, 2, 3, 4].map((step) => [
+        startX + step * 70 * size,
+        y + (offsetY + (step % 2) * random(4, 13)) * size,
+      ]);
+    const ripple = { pressure: LEAF_PRESSURE, dryness: [0.1, 0.45] };
+    paintStroke(sheet, traceRipple(12), {
+      ...ripple,
+      width: 26 * size,
+      pigment: JADE,
+      density: 0.14,
+      bleed: 4,
+      softness: 0.5,
+    });
+    paintStroke(sheet, traceRipple(0), {
+      ...ripple,
+      width: 5 * size,
+      pigment: WHITE,
+      opacity: 0.7,
+    });
+  }
+}
+
+/** Paints a pine bough that grows to the left from the origin, with a gibbon hanging from it. */
+function paintGibbonOnPine(sheet: Sheet): void {
+  paintStroke(sheet, '0,0 -46,-36 -106,-42 -156,-56 -230,-50', { ...BARK, width: 19, opacity: 1 });
+  paintStroke(sheet, '-46,-36 -70,-74 -106,-88', { ...BARK, width: 9 });
+  for (const [x, y] of parsePoints('-86,-94 -130,-92 -226,-56 4,8')) paintPineFoliage(sheet, x, y);
+  paintDistantGibbon(transformSheet(sheet, { x: -134, y: -52, scale: 0.9 }));
+}
+
+function paintCrew(sheet: Sheet): void {
+  paintBoatman(transformSheet(sheet, { x: -102, y: -14, scale: 0.72 }));
+  paintPoet(transformSheet(sheet, { x: 88, y: -7, scale: 0.68 }));
+}
+
+function paintBoat(sheet: Sheet): void {
+  paintReflection(sheet, 0, 24, 210, 24, DARK_JADE, 0.35);
+  paintReflection(sheet, -10, 52, 110, 70, VERMILION, 0.2);
+  paintRiverJunk(sheet, mixPigments(VERMILION, ORANGE, 0.15), paintCrew);
+  for (const path of WAKE) {
+    paintStroke(transformSheet(sheet, { y: 4 }), path, {
+      width: 8,
+      pigment: JADE,
+      density: 0.3,
+      pressure: LEAF_PRESSURE,
+      bleed: 3,
+    });
+    paintStroke(sheet, path, {
+      width: 8,
+      pigment: WHITE,
+      opacity: 0.95,
+      pressure: [0.3, 1, 0.7, 0.5, 0.05],
+      dryness: [0.1, 0.3, 0.55],
+      roughness: 2,
+    });
+  }
+}
+
+function paintRiverGorge(sheet: Sheet): void {
+  paintDawn(sheet);
+  paintInHaze(sheet, JADE, 0.21, (layer) => paintCliffs(layer, FAR_CLIFFS));
+  paintFarRidge(
+    sheet,
+    '280,1800 400,1740 470,1790 540,1830 620,1815 690,1800 740,1840 810,1900',
+    1950,
+    0.22,
+  );
+  paintCurrent(transformSheet(sheet, { seed: 1 }));
+  for (const { pigment, density, ...transform } of CLOUDS)
+    paintScrollCloud(transformSheet(sheet, transform), pigment, density);
+  paintReflection(sheet, 170, 2084, 290, 110, DARK_JADE, 0.26);
+  paintReflection(sheet, 1060, 2124, 290, 110, DARK_JADE, 0.26);
+  paintCliffs(sheet, NEAR_CLIFFS);
+  paintGibbonOnPine(transformSheet(sheet, { x: 1030, y: 1830, seed: 3 }));
+  paintBoat(transformSheet(sheet, { x: 540, y: 2160, scale: 1.6, rotation: 0.02, seed: 2 }));
+}
+
+export const artwork = defineBackdrop({ paint: paintRiverGorge });

@@ -5,7 +5,7 @@ import type { Mask, StrokeOptions, WashOptions } from '../engine/style';
 import { CONTOUR } from './animal';
 
 interface OutlinedShape {
-  /** Consecutive parts of the outline. Each is one contour stroke; the gaps between them get none. */
+  /** Consecutive parts of the outline. Each is one contour stroke; gaps between them get none. */
   edges: readonly Path[];
   fill: WashOptions;
   contour?: StrokeOptions;
@@ -24,7 +24,8 @@ const DEFAULT_CONTOUR = {
 export function paintOutlinedShape(sheet: Sheet, shape: OutlinedShape): Mask {
   const mask = paintWash(sheet, shape.edges.flatMap(parsePoints), { opacity: 1, ...shape.fill });
   shape.paintInterior?.(mask);
-  for (const edge of shape.edges)
+  for (const edge of shape.edges) {
     paintStroke(sheet, edge, { ...DEFAULT_CONTOUR, ...shape.contour });
+  }
   return mask;
 }

@@ -17,6 +17,7 @@ const SPLASH_SAFE_DIAMETER = 0.66;
 
 /** All painters use icon pixels with the origin at the centre. */
 interface IconDefinition {
+  /** Must extend 840 px from the origin, because the adaptive icon shows it scaled down. */
   paintBackground: (sheet: Sheet) => void;
   /** Must stay within 512 px of the origin. */
   paintForeground: (sheet: Sheet) => void;
@@ -34,6 +35,12 @@ function scaleAboutCenter(source: Canvas, scale: number): Canvas {
   const offset = Math.round((ICON_SIZE - size) / 2);
   canvas.getContext('2d').drawImage(resizeCanvas(source, size, size), offset, offset);
   return canvas;
+}
+
+function renderAdaptiveBackground({ paintBackground }: IconDefinition): Canvas {
+  const sheet = createIconSheet();
+  paintBackground(transformSheet(sheet, { scale: ADAPTIVE_SAFE_DIAMETER }));
+  return renderSheet(sheet, ICON_PAPER_COLOR);
 }
 
 function renderMonochrome({ paintMonochrome }: IconDefinition): Canvas {
@@ -68,7 +75,6 @@ export function defineIcon(definition: IconDefinition): Artwork {
     render: async () => {
       const sheet = createIconSheet();
       definition.paintBackground(sheet);
-      const background = renderSheet(sheet, ICON_PAPER_COLOR);
 
       const foregroundCoverage = new Float32Array(sheet.coverage.length);
       definition.paintForeground({ ...sheet, coverage: foregroundCoverage });
@@ -79,7 +85,7 @@ export function defineIcon(definition: IconDefinition): Artwork {
       const files = [
         // The App Store rejects an icon that has an alpha channel.
         { path: 'assets/icons/icon.png', bytes: encodeOpaquePng(icon) },
-        createPngFile('adaptive-background', background),
+        createPngFile('adaptive-background', renderAdaptiveBackground(definition)),
         createPngFile('adaptive-foreground', scaleAboutCenter(foreground, ADAPTIVE_SAFE_DIAMETER)),
         createPngFile('adaptive-monochrome', scaleAboutCenter(monochrome, ADAPTIVE_SAFE_DIAMETER)),
         createPngFile('splash', scaleAboutCenter(foreground, SPLASH_SAFE_DIAMETER)),

@@ -1,10 +1,11 @@
 import type { Canvas } from '@napi-rs/canvas';
 
 import type { RgbColor } from '../../colorContrast';
-import { checkTotalSize, type Artwork } from './artwork';
+import { checkContrast, checkTotalSize, type Artwork, type LimitCheck } from './artwork';
+import { measureMinimumContrast, type Region } from './contrast';
 import { renderCutout } from './cutout';
 import { blurField, createField } from './field';
-import { encodeWebp, resizeCanvas } from './image';
+import { decodeImage, encodeWebp, resizeCanvas } from './image';
 import { clamp } from './math';
 import { createSheet, renderSheet, transformSheet, type Sheet } from './sheet';
 
@@ -16,6 +17,10 @@ const ILLUSTRATION_PAPER_COLOR: RgbColor = [250, 245, 233];
 const OPAQUE_DENSITY = 0.06;
 /** WebP stores alpha losslessly, so fewer levels make a smaller file. */
 const ALPHA_STEP_COUNT = 8;
+const WEBP_QUALITY = 88;
+const PAGE_COLOR = '#F6F0E1';
+const FULL_REGION: Region = { left: 0, top: 0, right: 1, bottom: 1 };
+const MIN_TEXT_CONTRAST = 4.5;
 
 interface IllustrationDefinition {
   width: number;
@@ -23,6 +28,8 @@ interface IllustrationDefinition {
   maxKilobytes: number;
   /** The local coordinates of `sheet` are output pixels. */
   paint: (sheet: Sheet) => void;
+  /** The colour of any text shown over the picture; enables the contrast check. */
+  overlayTextColor?: string;
 }
 
 function createPigmentMask({ width, height, density }: Sheet): Float32Array {
@@ -46,9 +53,19 @@ function quantizeAlpha(canvas: Canvas): void {
   context.putImageData(image, 0, 0);
 }
 
+async function checkTextContrast(bytes: Buffer, textColor: string): Promise<LimitCheck> {
+  const canvas = await decodeImage(bytes);
+  const context = canvas.getContext('2d');
+  context.globalCompositeOperation = 'destination-over';
+  context.fillStyle = PAGE_COLOR;
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  const ratio = measureMinimumContrast(canvas, FULL_REGION, textColor);
+  return checkContrast('text', ratio, MIN_TEXT_CONTRAST);
+}
+
 /** Defines a picture for paper-coloured screens. Unpainted paper is transparent. */
 export function defineIllustration(definition: IllustrationDefinition): Artwork {
-  const { width, height, maxKilobytes, paint } = definition;
+  const { width, height, maxKilobytes, paint, overlayTextColor } = definition;
   return {
     render: async (id) => {
       const sheet = createSheet(width * OVERSAMPLING_FACTOR, height * OVERSAMPLING_FACTOR);
@@ -57,8 +74,11 @@ export function defineIllustration(definition: IllustrationDefinition): Artwork 
       const cutout = renderCutout(sheet, createPigmentMask(sheet), painting);
       const canvas = resizeCanvas(cutout, width, height);
       quantizeAlpha(canvas);
-      const files = [{ path: `assets/illustrations/${id}.webp`, bytes: encodeWebp(canvas) }];
-      return { files, checks: [checkTotalSize(files, maxKilobytes)] };
+      const bytes = encodeWebp(canvas, WEBP_QUALITY);
+      const files = [{ path: `assets/illustrations/${id}.webp`, bytes }];
+      const checks = [checkTotalSize(files, maxKilobytes)];
+      if (overlayTextColor) checks.push(await checkTextContrast(bytes, overlayTextColor));
+      return { files, checks };
     },
   };
 }

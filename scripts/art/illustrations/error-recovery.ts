@@ -8,12 +8,13 @@ import { paintGoose } from '../subjects/goose';
 import { paintInkPot } from '../subjects/inkPot';
 import { POND_HIGHLIGHT } from '../subjects/pond';
 import { paintVignette } from '../subjects/vignette';
+import { paintWritingBrush } from '../subjects/writingBrush';
 
 const PUDDLE =
   '160,448 206,440 256,448 312,446 346,464 312,480 290,498 226,496 176,500 128,484 146,466';
-const WET_INK = { pigment: BLUE_INK, density: 2, mottle: 0.7, bleed: 5, halo: 0.25, opacity: 1 };
+const WET_INK = { pigment: BLUE_INK, density: 1.6, mottle: 0.8, bleed: 7, halo: 0.2, opacity: 1 };
 const DROPS = [
-  { x: 366, y: 486, radius: 11, aspect: 0.5 },
+  { x: 368, y: 474, radius: 11, aspect: 0.5 },
   { x: 100, y: 496, radius: 9, aspect: 0.5 },
   { x: 326, y: 508, radius: 6, aspect: 0.6 },
 ];
@@ -24,18 +25,23 @@ const BREAST_SPOTS = [
 ];
 
 function paintSpill(sheet: Sheet): void {
+  paintWash(sheet, PUDDLE, { ...WET_INK, density: 0.9, bleed: 12, softness: 1, roughness: 12 });
   paintWash(sheet, PUDDLE, { ...WET_INK, roughness: 4 });
   for (const { x, y, radius, aspect } of DROPS) {
     paintDot(sheet, x, y, radius, { ...WET_INK, aspect, bleed: 2 });
   }
   paintInkPot(transformSheet(sheet, { x: 124, y: 388, scale: 1.05, rotation: 1.75 }));
-  paintStroke(sheet, '182,404 198,424 208,458', {
+  paintStroke(sheet, '182,404 198,426 208,476', {
     ...WET_INK,
     width: 30,
     pressure: [0.5, 0.7, 1.2],
+    load: [1.3, 1.1, 0],
+    opacity: 0,
+    rim: 0,
     bleed: 1,
   });
   paintStroke(sheet, '230,462 266,464 300,460', { ...POND_HIGHLIGHT, width: 6 });
+  paintWritingBrush(transformSheet(sheet, { x: 520, y: 504, scale: 0.82, rotation: 1.34 }));
 }
 
 function paintScene(sheet: Sheet): void {
@@ -59,15 +65,21 @@ function paintScene(sheet: Sheet): void {
     legs: 'standing',
   });
   for (const { x, y, radius } of BREAST_SPOTS) {
-    paintDot(goose, x, y, radius, { ...WET_INK, jitter: 0.3, bleed: 3 });
+    paintDot(goose, x, y, radius, {
+      ...WET_INK,
+      density: 1.2,
+      jitter: 0.1,
+      bleed: 4,
+      roughness: 4,
+    });
   }
   const questionMark = transformSheet(sheet, { x: 246, y: 104, scale: 1.05, rotation: -0.24 });
-  paintQuestionMark(questionMark, { pigment: VERMILION, density: 1.1, opacity: 1 });
+  paintQuestionMark(questionMark, { pigment: VERMILION, density: 1.1, opacity: 1, mottle: 0.7 });
 }
 
 export const artwork = defineIllustration({
   width: 720,
   height: 540,
-  maxKilobytes: 55,
+  maxKilobytes: 50,
   paint: paintScene,
 });

@@ -40,7 +40,10 @@ function paintScene(sheet: Sheet): void {
   paintWater(sheet);
   paintLotus(sheet);
   const goose = transformSheet(sheet, { x: 376, y: 426, scale: 0.8, seed: 3 });
-  paintDuckling(transformSheet(goose, { x: 70, y: -140, scale: 1.05, seed: 2 }));
+  paintDuckling(
+    transformSheet(goose, { x: 66, y: -144, scale: 1.05, rotation: -0.06, seed: 2 }),
+    'sleeping',
+  );
   paintGoose(goose, { expression: 'sleeping', headRotation: -0.1 });
   const waterline = '-214,-4 -120,30 10,40 130,26 214,-12';
   paintStroke(goose, waterline, {

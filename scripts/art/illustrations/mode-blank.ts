@@ -1,10 +1,10 @@
 import { paintStroke, paintWash } from '../engine/brush';
 import { defineIllustration } from '../engine/illustration';
-import { MALACHITE, SAP_GREEN, VERMILION, mixPigments } from '../engine/pigments';
+import { GAMBOGE, MALACHITE, SAP_GREEN, VERMILION, mixPigments } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { WHITE_FILL } from '../subjects/animal';
 import { paintGlyph } from '../subjects/glyphs';
-import { paintRoundWash } from '../subjects/roundWash';
+import { paintStickerDisc } from '../subjects/stickerDisc';
 import { paintWritingBrush } from '../subjects/writingBrush';
 
 const CELL_EDGES = ['-50,-50 50,-50', '50,-50 50,50', '50,50 -50,50', '-50,50 -50,-50'];
@@ -16,7 +16,7 @@ function paintCell(sheet: Sheet): void {
   for (let index = 0; index < 4; index++) {
     const quadrant = transformSheet(sheet, { rotation: (index * Math.PI) / 2 });
     for (const dash of ['0,0 7,0', '17,0 27,0', '37,0 48,0']) {
-      paintStroke(quadrant, dash, { ...RULE, width: 3, density: 0.55 });
+      paintStroke(quadrant, dash, { ...RULE, width: 2.6, density: 0.4 });
     }
   }
   for (const edge of CELL_EDGES) {
@@ -31,20 +31,26 @@ function paintCell(sheet: Sheet): void {
 }
 
 function paintScene(sheet: Sheet): void {
-  paintRoundWash(sheet, 142, mixPigments(MALACHITE, SAP_GREEN, 0.3), 0.66);
-  const firstCell = transformSheet(sheet, { x: -90, y: 34, scale: 0.74, rotation: -0.06 });
+  paintStickerDisc(transformSheet(sheet, { scale: 0.52 }), {
+    pigment: mixPigments(MALACHITE, SAP_GREEN, 0.3),
+    density: 0.58,
+    accentPigment: MALACHITE,
+  });
+  const firstCell = transformSheet(sheet, { x: -98, y: 30, scale: 0.82, rotation: -0.05 });
   paintCell(firstCell);
   paintGlyph(transformSheet(firstCell, { scale: 0.8 }), '山');
-  const lastCell = transformSheet(sheet, { x: 90, y: 34, scale: 0.74, rotation: 0.06 });
+  const lastCell = transformSheet(sheet, { x: 98, y: 30, scale: 0.82, rotation: 0.05 });
   paintCell(lastCell);
   paintGlyph(transformSheet(lastCell, { scale: 0.8 }), '月');
-  paintCell(transformSheet(sheet, { y: 38, scale: 0.92 }));
+  const emptyCell = transformSheet(sheet, { y: 36, scale: 0.96 });
+  paintCell(emptyCell);
+  paintWash(emptyCell, CELL_EDGES.join(' '), { pigment: GAMBOGE, density: 0.32, isPolygon: true });
   paintWritingBrush(transformSheet(sheet, { x: -2, y: 26, scale: 0.9, rotation: 0.52 }));
 }
 
 export const artwork = defineIllustration({
   width: 300,
   height: 300,
-  maxKilobytes: 18,
+  maxKilobytes: 20,
   paint: (sheet) => paintScene(transformSheet(sheet, { x: 150, y: 150 })),
 });

@@ -14,7 +14,7 @@ import {
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { WHITE_FILL } from '../subjects/animal';
 import { paintOutlinedShape } from '../subjects/outlinedShape';
-import { paintRoundWash } from '../subjects/roundWash';
+import { paintStickerDisc } from '../subjects/stickerDisc';
 
 const BLADE_PIGMENTS = [
   createPigment(78, 136, 196),
@@ -22,12 +22,16 @@ const BLADE_PIGMENTS = [
   mixPigments(OCHRE, GAMBOGE, 0.75),
   WHITE,
 ];
-const BLADE_CONTOUR = { width: 5, roughness: 0.5, bleed: 1, dryness: [0, 0.2, 0.3] };
-const BREEZE_ARCS = ['-112,36 -90,74 -52,98', '64,-108 98,-82 116,-48'];
+const BLADE_CONTOUR = { width: 4.6, roughness: 0.5, bleed: 1, dryness: [0, 0.2, 0.3] };
+const BREEZE_ARCS = [
+  '-114,-42 -116,-4 -104,32',
+  '-34,-122 0,-128 34,-122',
+  '108,-50 117,-16 112,16',
+];
 
 function paintBlade(sheet: Sheet, pigment: Pigment): void {
   paintOutlinedShape(sheet, {
-    edges: ['0,0 0,-108', '0,-108 -26,-76 -48,-44', '-48,-44 0,0'],
+    edges: ['0,0 40,-50', '40,-50 52,-26 54,0', '54,0 0,0'],
     fill: { pigment, density: 0.5, mottle: 0.6, roughness: 0.5 },
     contour: BLADE_CONTOUR,
   });
@@ -35,14 +39,18 @@ function paintBlade(sheet: Sheet, pigment: Pigment): void {
 
 function paintFold(sheet: Sheet, pigment: Pigment): void {
   paintOutlinedShape(sheet, {
-    edges: ['0,0 -4,-54 0,-108', '0,-108 36,-82 46,-46 0,0'],
+    edges: ['0,0 -2,-56 -8,-116', '-8,-116 28,-90 42,-50 0,0'],
     fill: { pigment, density: 1.15, mottle: 0.6, roughness: 0.5 },
     contour: BLADE_CONTOUR,
   });
 }
 
 function paintScene(sheet: Sheet): void {
-  paintRoundWash(sheet, 142, VERMILION, 0.56);
+  paintStickerDisc(transformSheet(sheet, { scale: 0.52 }), {
+    pigment: VERMILION,
+    density: 0.5,
+    accentPigment: VERMILION,
+  });
   for (const arc of BREEZE_ARCS) {
     paintStroke(sheet, arc, { ...WHITE_FILL, width: 7, pressure: LEAF_PRESSURE, roughness: 0.5 });
   }
@@ -51,7 +59,7 @@ function paintScene(sheet: Sheet): void {
     fill: { pigment: mixPigments(OCHRE, GAMBOGE, 0.4), density: 0.7, isPolygon: true },
     contour: { ...BLADE_CONTOUR, width: 4 },
   });
-  const hub = transformSheet(sheet, { y: -16, rotation: 0.35 });
+  const hub = transformSheet(sheet, { y: -14, scale: 1.16, rotation: 0.66 });
   for (const paintLayer of [paintBlade, paintFold]) {
     BLADE_PIGMENTS.forEach((pigment, index) => {
       paintLayer(transformSheet(hub, { rotation: (index * Math.PI) / 2 }), pigment);
@@ -70,6 +78,6 @@ function paintScene(sheet: Sheet): void {
 export const artwork = defineIllustration({
   width: 300,
   height: 300,
-  maxKilobytes: 18,
+  maxKilobytes: 20,
   paint: (sheet) => paintScene(transformSheet(sheet, { x: 150, y: 150 })),
 });

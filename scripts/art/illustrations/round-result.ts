@@ -11,27 +11,27 @@ import { PEACH_PINK, paintPeachBlossom } from '../subjects/peachBlossom';
 import { paintVignette } from '../subjects/vignette';
 
 const BLOSSOMS = [
-  { x: 96, y: 110, scale: 0.8, rotation: 0.4, seed: 4 },
-  { x: 590, y: 96, scale: 0.9, rotation: 1, seed: 4 },
-  { x: 410, y: 46, scale: 0.55, rotation: 2, seed: 4 },
-  { x: 70, y: 300, scale: 0.55, rotation: 3, seed: 4 },
+  { x: 150, y: 110, scale: 0.85, rotation: 0.4, seed: 4 },
+  { x: 660, y: 170, scale: 0.75, rotation: 1, seed: 4 },
+  { x: 516, y: 50, scale: 0.6, rotation: 2, seed: 4 },
+  { x: 64, y: 220, scale: 0.55, rotation: 3, seed: 4 },
 ];
-const PETAL_CENTERS = '150,52 44,196 146,140 372,104 486,62 660,160 584,196 668,246 128,330 536,30';
+const PETAL_CENTERS = '246,50 84,140 250,104 474,106 600,56 668,262 150,200 650,104 624,334';
 const PETAL_PIGMENTS = [PEACH_PINK, GAMBOGE, PEACH_PINK, MALACHITE];
 
 function paintMeadow(sheet: Sheet): void {
   paintVignette(
-    transformSheet(sheet, { x: 350, y: 230 }),
+    transformSheet(sheet, { x: 376, y: 230 }),
     330,
     226,
     mixPigments(GAMBOGE, ORANGE, 0.25),
     0.36,
   );
-  paintVignette(transformSheet(sheet, { x: 370, y: 424 }), 340, 52, SAP_GREEN, 0.55);
-  for (const shadow of ['230,436 340,440 450,432', '556,428 600,430 646,426']) {
+  paintVignette(transformSheet(sheet, { x: 360, y: 424 }), 356, 52, SAP_GREEN, 0.55);
+  for (const shadow of ['340,432 446,438 550,430', '104,426 150,430 196,426']) {
     paintStroke(sheet, shadow, { ...SHADE, width: 18, pigment: MALACHITE, density: 0.36 });
   }
-  for (const [x, y] of parsePoints('140,432 180,444 496,446 664,424')) {
+  for (const [x, y] of parsePoints('78,424 250,444 590,438 630,424')) {
     paintGrassTuft(transformSheet(sheet, { x, y, scale: 0.7 }), 62, 5, 0.9);
   }
 }
@@ -53,14 +53,21 @@ function paintPetals(sheet: Sheet): void {
 function paintScene(sheet: Sheet): void {
   paintMeadow(sheet);
   paintPetals(sheet);
-  paintGoose(transformSheet(sheet, { x: 352, y: 350, scale: 0.74, rotation: 0.06, seed: 3 }), {
+  paintGoose(transformSheet(sheet, { x: 456, y: 350, scale: 0.74, rotation: 0.06, seed: 3 }), {
     expression: 'laughing',
     headRotation: 0.3,
     wings: 'raised',
     legs: 'standing',
   });
   paintDuckling(
-    transformSheet(sheet, { x: 600, y: 366, scale: 0.98, rotation: 0.16, seed: 2 }),
+    transformSheet(sheet, {
+      x: 146,
+      y: 366,
+      scale: 0.98,
+      rotation: -0.2,
+      isMirrored: true,
+      seed: 2,
+    }),
     'cheering',
   );
 }
@@ -68,6 +75,6 @@ function paintScene(sheet: Sheet): void {
 export const artwork = defineIllustration({
   width: 720,
   height: 480,
-  maxKilobytes: 58,
+  maxKilobytes: 55,
   paint: paintScene,
 });

@@ -1,31 +1,48 @@
-import { paintStroke } from '../engine/brush';
-import { GAMBOGE, SAP_GREEN, mixPigments } from '../engine/pigments';
+import { paintStroke, paintWash } from '../engine/brush';
+import { GAMBOGE, MALACHITE, SAP_GREEN, mixPigments } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { defineSticker } from '../engine/sticker';
 import { paintDragonfly } from '../subjects/dragonfly';
 import { paintLotusBud } from '../subjects/lotusBloom';
-import { GREEN_LEAF, paintLotusLeaf } from '../subjects/lotusLeaf';
-import { paintRoundWash } from '../subjects/roundWash';
+import { paintPond } from '../subjects/pond';
+import { paintStickerDisc } from '../subjects/stickerDisc';
 
-const LEGS = ['-34,-10 -76,14 -76,14 -102,62', '-14,4 -44,44 -44,44 -90,74'];
+const LILY_PAD =
+  '-86,250 -86,250 10,236 10,236 -40,214 -130,212 -196,236 -160,272 -60,282 16,264 16,264';
+const LEGS = [
+  '-20,44 -50,68 -50,68 -58,110 -58,110 -69,114',
+  '-8,52 -28,80 -28,80 -52,112 -52,112 -45,121',
+];
 
 function paintBackground(sheet: Sheet): void {
-  paintRoundWash(sheet, 256, mixPigments(GAMBOGE, SAP_GREEN, 0.5), 0.46, SAP_GREEN);
-  const leaf = transformSheet(sheet, { x: -60, y: 226, scale: 0.86, rotation: 0.06, seed: 8 });
-  paintLotusLeaf(leaf, { ...GREEN_LEAF, aspect: 0.34, droop: 0, density: 0.85 });
-  paintLotusBud(transformSheet(sheet, { x: -128, y: 236, scale: 1.25, rotation: 0.16, seed: 5 }));
+  paintStickerDisc(sheet, {
+    pigment: mixPigments(GAMBOGE, SAP_GREEN, 0.4),
+    density: 0.44,
+    accentPigment: SAP_GREEN,
+  });
+  paintPond(transformSheet(sheet, { x: -6, y: 226, scale: 0.92 }));
+  const pad = {
+    pigment: SAP_GREEN,
+    tipPigment: MALACHITE,
+    density: 1.1,
+    opacity: 1,
+    rim: 1,
+    mottle: 0.7,
+  };
+  paintWash(sheet, LILY_PAD, pad);
+  paintStroke(sheet, '-76,200 -80,230 -78,256', { ...pad, width: 13, density: 1.9, pressure: 1 });
+  paintLotusBud(transformSheet(sheet, { x: -80, y: 226, scale: 1.08, rotation: 0.24, seed: 5 }));
 }
 
 function paintSubject(sheet: Sheet): void {
-  for (const leg of LEGS) paintStroke(sheet, leg, { width: 7, density: 2, pressure: [1, 0.6] });
-  paintDragonfly(
-    transformSheet(sheet, { x: -10, y: -52, scale: 1.12, rotation: -0.2, seed: 2 }),
-    1.35,
-  );
+  const dragonfly = transformSheet(sheet, { x: -12, y: -62, scale: 1.14, rotation: -0.2, seed: 2 });
+  for (const leg of LEGS)
+    paintStroke(dragonfly, leg, { width: 6.5, density: 2, pressure: [1, 0.7], roughness: 0.6 });
+  paintDragonfly(dragonfly, 1.3);
 }
 
 export const artwork = defineSticker({
-  transform: { x: 392, y: 384, scale: 1.05 },
+  transform: { x: 394, y: 392, scale: 1.05 },
   paintBackground,
   paintSubject,
 });

@@ -3,7 +3,7 @@ import { GAMBOGE, INDIGO, MALACHITE, ORANGE, mixPigments } from '../engine/pigme
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { defineSticker } from '../engine/sticker';
 import { paintRabbit } from '../subjects/rabbit';
-import { paintRoundWash } from '../subjects/roundWash';
+import { paintStickerDisc } from '../subjects/stickerDisc';
 
 const CLOUD_LOBES = [
   '-196,166 -192,128 -156,112 -124,130',
@@ -50,7 +50,11 @@ function paintCloud(sheet: Sheet): void {
 }
 
 function paintBackground(sheet: Sheet): void {
-  paintRoundWash(transformSheet(sheet, { x: 20, y: -10 }), 216, GAMBOGE, 0.66, ORANGE);
+  paintStickerDisc(transformSheet(sheet, { x: 20, y: -10, scale: 0.82 }), {
+    pigment: GAMBOGE,
+    density: 0.66,
+    accentPigment: ORANGE,
+  });
   paintCloud(sheet);
 }
 

@@ -4,17 +4,17 @@ import { transformSheet, type Sheet } from '../engine/sheet';
 import { defineSticker } from '../engine/sticker';
 import { WHITE_FILL } from '../subjects/animal';
 import { paintKite, paintKiteString } from '../subjects/kite';
-import { paintRoundWash } from '../subjects/roundWash';
+import { paintStickerDisc } from '../subjects/stickerDisc';
 
 const SKY_BLUE = createPigment(96, 176, 228);
 const CLOUD =
   '-84,22 -88,-4 -56,-16 -56,-16 -36,-46 4,-44 20,-20 20,-20 50,-24 66,-2 66,-2 96,6 84,26 0,30';
 
 function paintBackground(sheet: Sheet): void {
-  paintRoundWash(sheet, 262, SKY_BLUE, 0.5);
+  paintStickerDisc(sheet, { pigment: SKY_BLUE, density: 0.46, accentPigment: SKY_BLUE });
   for (const transform of [
-    { x: -150, y: -160, scale: 0.8 },
-    { x: -10, y: 210, scale: 0.7 },
+    { x: -196, y: 36, scale: 0.62 },
+    { x: 184, y: 30, scale: 0.74 },
   ]) {
     paintWash(transformSheet(sheet, transform), CLOUD, { ...WHITE_FILL, bleed: 4, softness: 0.4 });
   }
@@ -33,13 +33,13 @@ function paintReel(sheet: Sheet): void {
 }
 
 function paintSubject(sheet: Sheet): void {
-  paintKite(transformSheet(sheet, { x: 0, y: -86, scale: 0.98, rotation: -0.24, seed: 2 }));
-  paintKiteString(sheet, '0,-86 -34,20 -90,110 -160,160', 5.5);
+  paintKite(transformSheet(sheet, { x: 6, y: -96, scale: 1.04, rotation: -0.16, seed: 2 }));
+  paintKiteString(sheet, '6,-96 -40,20 -104,116 -166,166', 5.5);
   paintReel(transformSheet(sheet, { x: -184, y: 176, rotation: -0.5 }));
 }
 
 export const artwork = defineSticker({
-  transform: { x: 366, y: 382 },
+  transform: { x: 370, y: 386 },
   paintBackground,
   paintSubject,
 });

@@ -3,22 +3,29 @@ import { transformSheet, type Sheet } from '../engine/sheet';
 import { defineSticker } from '../engine/sticker';
 import { paintDuckling } from '../subjects/duckling';
 import { paintGoose } from '../subjects/goose';
+import { paintLeafHat } from '../subjects/leafHat';
 import { paintPond } from '../subjects/pond';
-import { paintRoundWash } from '../subjects/roundWash';
+import { paintStickerDisc } from '../subjects/stickerDisc';
 
 function paintBackground(sheet: Sheet): void {
   const pink = mixPigments(ROUGE, ORANGE, 0.45);
-  paintRoundWash(transformSheet(sheet, { x: 16, y: -172 }), 232, pink, 0.3, ROUGE);
+  paintStickerDisc(transformSheet(sheet, { x: 8, y: -170, scale: 0.85 }), {
+    pigment: pink,
+    density: 0.3,
+    accentPigment: ROUGE,
+  });
   paintPond(sheet);
 }
 
 function paintSubject(sheet: Sheet): void {
-  paintDuckling(transformSheet(sheet, { x: 76, y: -140, scale: 1.2, seed: 2 }));
-  paintGoose(transformSheet(sheet, { seed: 3 }), { headRotation: 0.08, hasHat: true });
+  const duckling = transformSheet(sheet, { x: 88, y: -142, scale: 1.15, seed: 2 });
+  paintDuckling(duckling);
+  paintLeafHat(transformSheet(duckling, { x: -14, y: -120, scale: 0.54, rotation: 0.24 }));
+  paintGoose(transformSheet(sheet, { seed: 3 }), { headRotation: 0.24, contour: { width: 13 } });
 }
 
 export const artwork = defineSticker({
-  transform: { x: 378, y: 596, scale: 1.12 },
+  transform: { x: 376, y: 592, scale: 1.24 },
   paintBackground,
   paintSubject,
 });

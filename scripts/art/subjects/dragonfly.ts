@@ -14,11 +14,12 @@ import { CONTOUR, WHITE_FILL, paintEye } from './animal';
 
 const WING_FRONT_EDGE = '14,-6 90,-26 180,-36 238,-26 254,-2';
 const WING_REAR_EDGE = '254,-2 228,26 160,34 80,22 14,6';
-const WING_VEINS = ['20,-2 130,-12 244,-10', '20,2 120,8 226,18'];
+const WING_VEINS = ['20,-2 130,-12 244,-8', '60,-8 140,-24 200,-25'];
 const WING_BLUE = mixPigments(INDIGO, MALACHITE, 0.45);
 
-const HEAD_TOP = '-44,-32 0,-46 44,-32';
-const JAW = '60,0 50,32 0,48 -50,32 -60,0';
+const HEAD_TOP = '-58,0 -46,-36 0,-54 46,-36 58,0';
+const JAW = '58,0 46,32 0,48 -46,32 -58,0';
+const FACE = '0,-12 0,-12 20,-31 46,-26 64,8 44,50 -44,50 -64,8 -46,-26 -20,-31';
 const ABDOMEN_LEFT = '-19,44 -12,110 14,180 60,244 122,284';
 const ABDOMEN_RIGHT = '128,272 80,226 44,166 24,104 21,44';
 const ABDOMEN_BANDS = [
@@ -35,14 +36,15 @@ const OUTLINE = { ...CONTOUR, width: 8, dryness: [0.05, 0.3, 0.4], roughness: 1 
 
 function paintWing(sheet: Sheet): void {
   const outline = `${WING_FRONT_EDGE} ${WING_REAR_EDGE}`;
-  const mask = paintWash(sheet, outline, { ...WHITE_FILL, opacity: 0.85 });
+  const mask = paintWash(sheet, outline, { ...WHITE_FILL, opacity: 0.95 });
   paintStroke(sheet, '260,0 140,6 20,0', {
     width: 72,
     pigment: WING_BLUE,
     density: 0.3,
     pressure: [1, 1, 0.4],
-    load: [1.4, 0.6, 0.2],
-    dryness: [0, 0.3, 0.55],
+    load: [1.3, 0.4, 0.05],
+    dryness: [0.1, 0.4, 0.6],
+    side: 0.4,
     streak: 0.5,
     bleed: 3,
     mask,
@@ -51,10 +53,16 @@ function paintWing(sheet: Sheet): void {
   for (const path of WING_VEINS) {
     paintStroke(sheet, path, vein);
   }
-  for (const x of [84, 122, 160, 196]) {
-    paintStroke(transformSheet(sheet, { x }), '4,-34 0,-4 14,34', { ...vein, density: 0.4 });
+  for (const x of [70, 112, 154, 192]) {
+    paintStroke(transformSheet(sheet, { x }), '0,-10 20,6 28,32', { ...vein, density: 0.35 });
   }
-  paintStroke(sheet, '204,-25 226,-21', { width: 11, pigment: VERMILION, pressure: 1, opacity: 1 });
+  paintStroke(sheet, '190,-27 214,-24 236,-17', {
+    width: 11,
+    pigment: VERMILION,
+    density: 0.8,
+    pressure: LEAF_PRESSURE,
+    opacity: 1,
+  });
   const edge = { ...OUTLINE, pigment: mixPigments(INK, INDIGO, 0.4) };
   paintStroke(sheet, WING_FRONT_EDGE, { ...edge, width: 7, pressure: [0.5, 1, 0.7, 0.5] });
   paintStroke(sheet, WING_REAR_EDGE, { ...edge, width: 5, density: 1 });
@@ -78,20 +86,18 @@ function paintThorax(sheet: Sheet): void {
 }
 
 function paintHead(sheet: Sheet): void {
-  const mask = paintWash(sheet, `${HEAD_TOP} ${JAW}`, { ...SHELL, pigment: ORANGE, density: 0.16 });
-  const tint = { bleed: 5, softness: 1, mask };
-  paintDot(sheet, 0, -40, 30, { ...tint, pigment: VERMILION, density: 1 });
-  paintStroke(sheet, HEAD_TOP, { ...OUTLINE, width: 6 });
+  const mask = paintWash(sheet, `${HEAD_TOP} ${JAW}`, SHELL);
+  paintWash(sheet, FACE, { ...SHELL, pigment: ORANGE, density: 0.1, softness: 1, mask });
+  paintStroke(sheet, HEAD_TOP, { ...OUTLINE, width: 6.5 });
   paintStroke(sheet, JAW, { ...OUTLINE, width: 6.5 });
+  const line = { width: 4.2, density: 2, roughness: 0.3 };
   for (const sign of [-1, 1]) {
-    paintDot(sheet, sign * 38, 24, 11, { ...tint, pigment: ROUGE, density: 0.5 });
-    const bulge = transformSheet(sheet, { x: sign * 38, y: -18, isMirrored: sign < 0 });
-    paintDot(bulge, 0, 0, 28, { ...SHELL, pigment: MALACHITE, density: 0.4, jitter: 0.02 });
-    paintStroke(bulge, '-25,-14 -8,-28 14,-25 28,-6 23,17', { ...OUTLINE, width: 6 });
-    paintEye(sheet, sign * 33, -12, 13);
+    const half = transformSheet(sheet, { isMirrored: sign < 0 });
+    paintStroke(half, '12,-53 17,-67 28,-74', { ...line, pressure: [0.9, 0.6, 1.2] });
+    paintDot(half, 37, 20, 10, { pigment: ROUGE, density: 0.45, bleed: 5, softness: 1, mask });
+    paintEye(sheet, sign * 27, -4, 11.5);
   }
-  const smile = { width: 4.5, density: 2, pressure: LEAF_PRESSURE, roughness: 0.3 };
-  paintStroke(sheet, '-14,18 -6,26 6,26 15,17', smile);
+  paintStroke(sheet, '-12,17 -5,24 5,24 13,16', { ...line, pressure: LEAF_PRESSURE });
 }
 
 /**
@@ -101,8 +107,8 @@ function paintHead(sheet: Sheet): void {
 export function paintDragonfly(sheet: Sheet, headScale = 0.8): void {
   for (const isMirrored of [false, true]) {
     const half = transformSheet(sheet, { isMirrored });
-    paintWing(transformSheet(half, { y: 18, rotation: 0.2, scale: 0.9 }));
-    paintWing(transformSheet(half, { y: -4, rotation: -0.2 }));
+    paintWing(transformSheet(half, { y: 20, rotation: 0.22, scale: 0.88 }));
+    paintWing(transformSheet(half, { y: -4, rotation: -0.24 }));
   }
   paintAbdomen(sheet);
   paintThorax(sheet);

@@ -16,7 +16,8 @@ const GLYPH_STROKES = {
 const CALLIGRAPHY = {
   width: 13,
   density: 2.2,
-  pressure: [1.1, 0.8, 1, 0.7],
+  pressure: [1.15, 0.7, 1, 0.5],
+  streak: 0.4,
   roughness: 0.5,
 } satisfies StrokeOptions;
 
@@ -29,7 +30,7 @@ export function paintGlyph(sheet: Sheet, glyph: Glyph, options: MarkOptions = {}
 
 /** Paints a question mark, 100 tall, around the origin. */
 export function paintQuestionMark(sheet: Sheet, options: MarkOptions): void {
-  const style = { ...CALLIGRAPHY, width: 16, pressure: [0.7, 0.9, 1.1, 0.8, 0.6], ...options };
+  const style = { ...CALLIGRAPHY, width: 17, pressure: [0.9, 0.6, 1.15, 0.8, 0.4], ...options };
   paintStroke(sheet, '-23,-24 -14,-41 8,-44 24,-28 16,-8 2,4 0,18', style);
   paintDot(sheet, 0, 42, 9, { ...style, jitter: 0.06 });
 }

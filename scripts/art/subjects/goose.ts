@@ -2,8 +2,9 @@ import { LEAF_PRESSURE, paintStroke, paintWash } from '../engine/brush';
 import { ORANGE, VERMILION } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { parsePoints } from '../engine/spline';
+import type { StrokeOptions } from '../engine/style';
 import { WHITE_FILL } from './animal';
-import { paintGooseFace, paintLeafHat, traceGooseHead, type GooseExpression } from './gooseHead';
+import { paintGooseFace, traceGooseHead, type GooseExpression } from './gooseHead';
 import {
   FEATHER_CONTOUR,
   FEATHER_SHADE,
@@ -18,7 +19,8 @@ export interface GoosePose {
   headRotation?: number;
   wings?: 'folded' | 'raised' | 'scratching';
   legs?: 'hidden' | 'paddling' | 'standing';
-  hasHat?: boolean;
+  /** Overrides the outline style of the head, neck and body. */
+  contour?: StrokeOptions;
 }
 
 const HEAD_CENTER = { x: -98, y: -346 };
@@ -46,7 +48,7 @@ function paintStandingLeg(sheet: Sheet): void {
   }
 }
 
-function paintBody(sheet: Sheet, headRotation: number): void {
+function paintBody(sheet: Sheet, headRotation: number, contour: StrokeOptions): void {
   const head = traceGooseHead(HEAD_CENTER.x, HEAD_CENTER.y, headRotation);
   const trunk = parsePoints(`${NAPE} ${BACK} ${TAIL} ${BELLY} ${BREAST}`);
   const mask = paintWash(sheet, [...head, ...trunk], WHITE_FILL);
@@ -55,11 +57,12 @@ function paintBody(sheet: Sheet, headRotation: number): void {
   paintStroke(sheet, '-70,-404 -34,-340 -54,-240 -66,-130', { ...shade, width: 36 });
   paintStroke(sheet, '-144,-296 -106,-274 -62,-284', { ...shade, width: 20, softness: 1 });
 
-  paintStroke(sheet, [...head.slice(2), ...parsePoints(NAPE)], FEATHER_CONTOUR);
-  paintStroke(sheet, [...parsePoints(BREAST), ...head.slice(0, 2)].reverse(), FEATHER_CONTOUR);
-  paintStroke(sheet, `-34,-142 ${BACK}`, { ...FEATHER_CONTOUR, width: 8 });
-  paintStroke(sheet, TAIL, { ...FEATHER_CONTOUR, width: 7, pressure: [0.6, 1, 0.7, 1, 0.4] });
-  paintStroke(sheet, `214,-96 ${BELLY} -146,0`, FEATHER_CONTOUR);
+  const fineContour = { ...contour, pressure: [0.3, 0.7, 0.45, 0.7, 0.3] };
+  paintStroke(sheet, [...head.slice(2), ...parsePoints(NAPE)], contour);
+  paintStroke(sheet, [...parsePoints(BREAST), ...head.slice(0, 2)].reverse(), contour);
+  paintStroke(sheet, `-34,-142 ${BACK}`, fineContour);
+  paintStroke(sheet, TAIL, fineContour);
+  paintStroke(sheet, `214,-96 ${BELLY} -160,-12`, contour);
   for (const tuft of ['-150,-104 -144,-88 -130,-82', '-140,-68 -132,-54 -118,-50']) {
     paintStroke(sheet, tuft, { width: 4, density: 0.35, pressure: LEAF_PRESSURE });
   }
@@ -67,7 +70,7 @@ function paintBody(sheet: Sheet, headRotation: number): void {
 
 /**
  * Paints the mascot facing left, within x -240..225 and y -410..35. The origin is the centre of
- * its waterline; standing feet reach y 120.
+ * its waterline; standing feet reach y 120 and raised wings x -360.
  */
 export function paintGoose(sheet: Sheet, pose: GoosePose = {}): void {
   const { expression = 'singing', headRotation = 0, wings = 'folded', legs = 'hidden' } = pose;
@@ -84,12 +87,9 @@ export function paintGoose(sheet: Sheet, pose: GoosePose = {}): void {
     paintRaisedWing(transformSheet(sheet, farWing));
   }
 
-  paintBody(sheet, headRotation);
+  paintBody(sheet, headRotation, { ...FEATHER_CONTOUR, ...pose.contour });
   const head = transformSheet(sheet, { ...HEAD_CENTER, rotation: headRotation });
   paintGooseFace(head, expression);
-  if (pose.hasHat) {
-    paintLeafHat(transformSheet(head, { x: 16, y: -86, rotation: 0.22 }));
-  }
 
   switch (wings) {
     case 'folded':

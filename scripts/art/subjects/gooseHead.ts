@@ -1,33 +1,15 @@
 import { LEAF_PRESSURE, paintDot, paintStroke, paintWash } from '../engine/brush';
-import {
-  INDIGO,
-  INK,
-  MALACHITE,
-  ORANGE,
-  ROUGE,
-  SAP_GREEN,
-  VERMILION,
-  mixPigments,
-} from '../engine/pigments';
+import { INK, ORANGE, ROUGE, VERMILION, mixPigments } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { parsePoints, type Point } from '../engine/spline';
 import { paintEye } from './animal';
 
-export type GooseExpression = 'singing' | 'smiling' | 'laughing' | 'sleeping' | 'puzzled';
+export type GooseExpression = 'singing' | 'laughing' | 'sleeping' | 'puzzled';
 
 const HEAD_OUTLINE = '-26,56 -56,38 -70,2 -56,-38 -12,-62 40,-50 66,-2';
 const BILL = { pigment: ORANGE, tipPigment: VERMILION, opacity: 1, rim: 1, roughness: 0.8 };
 const BILL_LINE = { width: 3, pigment: mixPigments(VERMILION, INK, 0.5), roughness: 0.5 };
 const EYELID = { width: 7.5, density: 2.4, pressure: [0.4, 1, 1, 0.4], roughness: 0.4 };
-const HAT_GREEN = mixPigments(MALACHITE, INDIGO, 0.3);
-const HAT_RIBS = [
-  '-5,2 -55,14 -92,38',
-  '5,2 55,14 92,38',
-  '-3,2 -34,18 -57,44',
-  '3,2 35,18 59,46',
-  '-1,2 -12,19 -20,48',
-  '1,2 12,20 20,49',
-];
 
 /** Returns the outline of the head from throat to nape, rotated about its centre. */
 export function traceGooseHead(centerX: number, centerY: number, rotation: number): Point[] {
@@ -38,7 +20,8 @@ export function traceGooseHead(centerX: number, centerY: number, rotation: numbe
 }
 
 /** Paints a bill with the basal knob of a Chinese goose. It points left from the origin. */
-function paintBill(sheet: Sheet, isOpen: boolean): void {
+function paintBill(sheet: Sheet, expression: GooseExpression): void {
+  const isOpen = expression === 'singing' || expression === 'laughing';
   if (isOpen) {
     paintWash(sheet, '10,2 -30,2 -22,12 -26,22 6,14', { pigment: ROUGE, density: 1.3, opacity: 1 });
   }
@@ -50,14 +33,14 @@ function paintBill(sheet: Sheet, isOpen: boolean): void {
   const mask = paintWash(sheet, `13,4 11,-10 ${ridge} -24,6`, { ...BILL, load: 0.75 });
   paintDot(sheet, -7, -24, 14, { pigment: VERMILION, density: 0.5, bleed: 5, softness: 1, mask });
   paintStroke(sheet, ridge, { ...BILL_LINE, density: 0.9 });
-  paintStroke(sheet, '-52,5 -14,7 8,5 19,-3', { ...BILL_LINE, density: 1.5, pressure: [0.3, 1] });
+  const mouth = expression === 'puzzled' ? '-52,5 -16,6 4,5 14,7' : '-52,5 -14,7 8,6 20,0';
+  paintStroke(sheet, mouth, { ...BILL_LINE, density: 1.5, pressure: [0.3, 1] });
   paintStroke(sheet, '-29,-5 -23,-7', { ...BILL_LINE, pressure: 1 });
 }
 
 function paintExpression(sheet: Sheet, expression: GooseExpression): void {
   switch (expression) {
     case 'singing':
-    case 'smiling':
       paintEye(sheet, -14, -6, 12);
       break;
     case 'laughing':
@@ -67,8 +50,8 @@ function paintExpression(sheet: Sheet, expression: GooseExpression): void {
       paintStroke(sheet, '-30,-8 -22,2 -6,3 5,-7', EYELID);
       break;
     case 'puzzled':
-      paintEye(sheet, -16, -4, 13);
-      paintStroke(sheet, '-26,-34 -14,-41 0,-38 8,-28', {
+      paintEye(sheet, -16, -2, 13);
+      paintStroke(sheet, '-28,-36 -14,-41 0,-35 8,-24', {
         ...EYELID,
         width: 6,
         pressure: LEAF_PRESSURE,
@@ -79,30 +62,7 @@ function paintExpression(sheet: Sheet, expression: GooseExpression): void {
 
 /** Paints the bill, cheek and eye around the centre of the head. */
 export function paintGooseFace(sheet: Sheet, expression: GooseExpression): void {
-  const isBillOpen = expression === 'singing' || expression === 'laughing';
-  paintBill(transformSheet(sheet, { x: -64, y: 12, scale: 1.3 }), isBillOpen);
+  paintBill(transformSheet(sheet, { x: -64, y: 12, scale: 1.3 }), expression);
   paintDot(sheet, 8, 26, 17, { pigment: ROUGE, density: 0.38, bleed: 7, softness: 1 });
   paintExpression(sheet, expression);
-}
-
-/** Paints an inverted lotus leaf whose stalk rises from the origin. */
-export function paintLeafHat(sheet: Sheet): void {
-  for (const rib of HAT_RIBS) {
-    paintStroke(sheet, rib, {
-      width: 42,
-      pigment: SAP_GREEN,
-      tipPigment: HAT_GREEN,
-      load: [0.6, 1.2],
-      pressure: [0.3, 0.85, 1],
-      side: 0.3,
-      streak: 0.5,
-      opacity: 1,
-      isFlat: true,
-      bleed: 3,
-      roughness: 3,
-    });
-    paintStroke(sheet, rib, { width: 4, pigment: HAT_GREEN, density: 1.2, bleed: 2 });
-  }
-  const stalk = { width: 12, pigment: HAT_GREEN, density: 1.5, pressure: [1, 0.7, 0.8] };
-  paintStroke(sheet, '0,4 0,-16 14,-30', stalk);
 }

@@ -11,18 +11,24 @@ import {
   mixPigments,
 } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
-import { parsePoints, type Path } from '../engine/spline';
+import { parsePoints, sampleSpline, type Path } from '../engine/spline';
 import { CONTOUR, WHITE_FILL, paintEye } from './animal';
 
-const WING = '40,-74 140,-88 226,-98 266,-84 266,-84 250,-28 196,16 120,32 40,26';
-const TAIL = '0,70 46,66 46,66 92,140 120,226 120,226 54,178 0,112 0,112';
+const LEADING_EDGE = '40,-150 160,-112 272,-52';
+const TRAILING_EDGE = '272,-52 156,36 30,124';
+const WING = `${LEADING_EDGE} ${TRAILING_EDGE}`;
+const TAIL = '0,70 44,80 44,80 70,150 78,228 78,228 34,190 0,150 0,150';
 const BODY =
   '0,-196 -50,-180 -76,-130 -66,-70 -62,0 -48,70 0,108 48,70 62,0 66,-70 76,-130 50,-180';
 const HOOD =
   '0,-122 0,-122 -20,-152 -50,-150 -68,-112 -90,-110 -70,-200 0,-214 70,-200 90,-110 68,-112 50,-150 20,-152';
-const RIBBONS = [
-  '-118,220 -122,262 -82,296 -78,338 -30,372 10,368',
-  '118,220 124,260 168,280 184,322 232,340 266,326',
+const RIBBONS = ['-76,222 -74,270 -34,310 -10,350 44,368', '76,222 96,264 150,282 196,320 256,322'];
+
+const BOWS = [
+  { x: -68, y: 278, rotation: -0.6, pigment: GAMBOGE },
+  { x: -16, y: 342, rotation: -0.7, pigment: VERMILION },
+  { x: 116, y: 273, rotation: -1.1, pigment: VERMILION },
+  { x: 192, y: 317, rotation: -0.95, pigment: GAMBOGE },
 ];
 
 const SWALLOW_BLUE = {
@@ -48,24 +54,48 @@ function paintRosette(sheet: Sheet): void {
 }
 
 function paintWing(sheet: Sheet): void {
-  const mask = paintWash(sheet, WING, { pigment: GAMBOGE, density: 0.14, opacity: 1 });
-  for (const [x, y] of parsePoints('84,34 122,34 160,28 196,16 226,-4 248,-32')) {
-    paintDot(sheet, x, y, 20, { ...DECORATION, pigment: VERMILION, density: 0.8, mask });
+  const mask = paintWash(sheet, WING, { pigment: GAMBOGE, density: 0.24, opacity: 1, mottle: 0.8 });
+  for (const [x, y] of sampleSpline(parsePoints(TRAILING_EDGE), 38)) {
+    paintDot(sheet, x, y, 19, { ...DECORATION, pigment: VERMILION, density: 0.85, mask });
   }
-  const leadingEdge = { ...SWALLOW_BLUE, width: 56, pressure: [1, 0.7, 0.9, 1], mask };
-  paintStroke(sheet, '40,-62 140,-78 220,-82 272,-70', { ...leadingEdge, dryness: [0, 0.1, 0.3] });
-  paintRosette(transformSheet(sheet, { x: 150, y: -24, scale: 0.9 }));
-  paintStroke(sheet, WING, OUTLINE);
-  const spar = { width: 8, pigment: mixPigments(OCHRE, GAMBOGE, 0.4), opacity: 1, pressure: 1 };
-  paintStroke(sheet, '40,-64 140,-76 226,-84 284,-84', { ...spar, rim: 1.2, roughness: 0.6 });
+  paintStroke(sheet, LEADING_EDGE, {
+    ...SWALLOW_BLUE,
+    width: 96,
+    pressure: [1, 0.75, 0.5],
+    dryness: [0, 0.15, 0.25],
+    mask,
+  });
+  paintRosette(transformSheet(sheet, { x: 122, y: -8, scale: 0.84, rotation: -0.4 }));
+  for (const edge of [LEADING_EDGE, TRAILING_EDGE]) paintStroke(sheet, edge, OUTLINE);
+  const spar = { width: 9, pigment: OCHRE, density: 1.2, opacity: 1, pressure: 1 };
+  paintStroke(sheet, '40,-60 160,-58 284,-51', { ...spar, rim: 1.2, roughness: 0.6 });
 }
 
 function paintTail(sheet: Sheet): void {
   const mask = paintWash(sheet, TAIL, SWALLOW_BLUE);
-  const stripe = { ...WHITE_FILL, width: 26, pressure: LEAF_PRESSURE, mask };
-  paintStroke(sheet, '22,90 66,146 108,208', stripe);
-  for (const [x, y] of parsePoints('48,123 65,145 81,167')) {
-    paintDot(sheet, x, y, 7, { ...DECORATION, pigment: VERMILION });
+  paintStroke(sheet, '20,112 44,158 68,208', {
+    ...WHITE_FILL,
+    width: 17,
+    pressure: LEAF_PRESSURE,
+    mask,
+  });
+}
+
+function paintRibbons(sheet: Sheet): void {
+  for (const ribbon of RIBBONS) {
+    paintStroke(sheet, ribbon, {
+      width: 11,
+      pigment: VERMILION,
+      density: 1.2,
+      pressure: [0.7, 1, 0.6, 1, 0.3],
+      opacity: 1,
+    });
+  }
+  const outline = '0,0 -30,-17 -30,-17 -30,17 -30,17 30,-17 30,-17 30,17 30,17 0,0';
+  for (const { pigment, ...transform } of BOWS) {
+    const bow = transformSheet(sheet, transform);
+    paintWash(bow, outline, { ...DECORATION, pigment, isPolygon: true });
+    paintStroke(bow, outline, { ...OUTLINE, width: 4.5, roughness: 0.6 });
   }
 }
 
@@ -97,21 +127,11 @@ function paintFace(sheet: Sheet): void {
  * The string attaches at the origin.
  */
 export function paintKite(sheet: Sheet): void {
-  for (const ribbon of RIBBONS) {
-    paintStroke(sheet, ribbon, {
-      width: 22,
-      pigment: VERMILION,
-      pressure: [0.4, 1, 0.4, 1, 0.5, 0.9, 0.1],
-      dryness: [0, 0.1, 0.35],
-      side: 0.4,
-      streak: 0.5,
-      opacity: 1,
-    });
-  }
+  paintRibbons(sheet);
   for (const isMirrored of [false, true]) {
     const half = transformSheet(sheet, { isMirrored });
-    paintTail(half);
     paintWing(half);
+    paintTail(half);
   }
   paintBody(sheet);
   paintFace(sheet);

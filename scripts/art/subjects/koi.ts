@@ -91,8 +91,6 @@ function paintFace(sheet: Sheet): void {
   paintStroke(sheet, gill, { ...CONTOUR, width: 6, pressure: LEAF_PRESSURE });
   const lips = '-216,-104 -204,-88 -214,-68';
   paintStroke(sheet, lips, { width: 14, pigment: ORANGE, pressure: [1, 0.7, 1], opacity: 1 });
-  const barbel = '-204,-62 -218,-42 -212,-20 -224,-6';
-  paintStroke(sheet, barbel, { width: 7, pigment: VERMILION, pressure: [1, 0.8, 0.2], opacity: 1 });
   paintStroke(sheet, '-208,-84 -190,-68 -170,-70', { width: 5, density: 1.7, roughness: 0.5 });
   paintDot(sheet, -132, -62, 17, { pigment: ROUGE, density: 0.45, bleed: 7, softness: 1 });
   paintDot(sheet, -147, -108, 22, { ...WHITE_FILL, jitter: 0.03 });

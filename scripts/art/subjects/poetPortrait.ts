@@ -1,5 +1,5 @@
 import { paintDot, paintStroke, paintWash } from '../engine/brush';
-import { BLUE_INK, INDIGO, OCHRE, ROUGE, VERMILION, mixPigments } from '../engine/pigments';
+import { BLUE_INK, INDIGO, OCHRE, ORANGE, ROUGE, VERMILION, mixPigments } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
 import type { Mask } from '../engine/style';
 import { CONTOUR, WHITE_FILL } from './animal';
@@ -7,7 +7,7 @@ import { paintOutlinedShape } from './outlinedShape';
 import { paintWritingBrush } from './writingBrush';
 
 const CONTOUR_LINE = { width: 5, dryness: [0, 0.2, 0.3], roughness: 0.5, bleed: 1 };
-const SKIN = { pigment: mixPigments(OCHRE, VERMILION, 0.2), density: 0.16, roughness: 0.3 };
+const SKIN = { pigment: mixPigments(OCHRE, ORANGE, 0.5), density: 0.17, roughness: 0.3 };
 const HAIR = { pigment: BLUE_INK, density: 2.1, opacity: 1, roughness: 0.5, streak: 0.5 };
 const FEATURE = { width: 4, density: 2.2, pressure: [0.4, 1, 0.4], roughness: 0 };
 
@@ -20,6 +20,15 @@ function paintRobe(sheet: Sheet, mask: Mask): void {
   const collar = { ...WHITE_FILL, width: 13, pressure: 1, roughness: 0.5, mask };
   for (const path of ['-32,40 -18,72 2,94', '32,40 14,82 -30,132'])
     paintStroke(sheet, path, collar);
+  for (const fold of ['-70,60 -80,100 -84,140', '34,84 26,112 24,142']) {
+    paintStroke(sheet, fold, {
+      width: 22,
+      pigment: INDIGO,
+      density: 0.35,
+      dryness: [0.2, 0.55],
+      mask,
+    });
+  }
   paintStroke(sheet, '-58,84 -56,110 -60,140', { ...CONTOUR, ...CONTOUR_LINE, mask });
 }
 
@@ -52,12 +61,11 @@ function paintBeard(sheet: Sheet): void {
 
 /** Paints a Tang futou (幞头): a soft cap with a raised crown and two hanging ribbons. */
 function paintHat(sheet: Sheet): void {
-  for (const path of ['-44,-60 -70,-56 -86,-34 -94,-8', '44,-60 64,-66 82,-74 98,-70']) {
+  for (const path of ['-44,-60 -66,-58 -86,-48', '44,-60 66,-58 86,-48']) {
     paintStroke(sheet, path, {
       ...HAIR,
-      width: 16,
-      pressure: [0.3, 0.6, 1, 0.5],
-      dryness: [0, 0.3],
+      width: 20,
+      pressure: [0.3, 0.5, 0.9, 1],
     });
   }
   paintWash(sheet, '-27,-78 -29,-106 -14,-120 0,-117 14,-120 29,-106 27,-78', {
@@ -79,7 +87,7 @@ function paintWritingArm(sheet: Sheet, mask: Mask): void {
     fill: { pigment: INDIGO, density: 0.42, mottle: 0.7, mask },
     contour: { ...CONTOUR_LINE, mask },
   });
-  paintWritingBrush(transformSheet(sheet, { x: 108, y: -46, scale: 0.68, rotation: 3.36 }));
+  paintWritingBrush(transformSheet(sheet, { x: 122, y: -54, scale: 0.78, rotation: 3.45 }));
   paintOutlinedShape(sheet, {
     edges: ['78,66 72,48 82,34 102,38 106,56 96,70'],
     fill: SKIN,
@@ -90,7 +98,7 @@ function paintWritingArm(sheet: Sheet, mask: Mask): void {
   }
 }
 
-/** Paints the bust of a Tang poet within x -105..115 and y -120..150. `robeMask` crops the robe. */
+/** Paints the bust of a Tang poet within x -105..125 and y -120..150. `robeMask` crops the robe. */
 export function paintPoetPortrait(sheet: Sheet, robeMask: Mask): void {
   paintRobe(sheet, robeMask);
   paintFace(sheet);

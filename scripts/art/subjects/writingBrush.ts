@@ -1,5 +1,5 @@
 import { paintDot, paintStroke, paintWash } from '../engine/brush';
-import { GAMBOGE, OCHRE, VERMILION, mixPigments } from '../engine/pigments';
+import { GAMBOGE, INK, OCHRE, mixPigments } from '../engine/pigments';
 import type { Sheet } from '../engine/sheet';
 
 const TUFT = '0,0 0,0 -13,-22 -15,-46 -8,-62 8,-62 15,-46 11,-22';
@@ -16,7 +16,14 @@ export function paintWritingBrush(sheet: Sheet): void {
   for (const path of ['-8,-66 -7,-190', '8,-66 7,-190', '-7,-132 7,-132']) {
     paintStroke(sheet, path, EDGE);
   }
-  for (const cap of ['0,-66 0,-74', '0,-186 0,-191']) {
-    paintStroke(sheet, cap, { ...fill, width: 20, pigment: VERMILION, density: 1.3, pressure: 1 });
+  for (const cap of ['0,-62 0,-76', '0,-184 0,-196']) {
+    paintStroke(sheet, cap, {
+      ...fill,
+      width: 20,
+      pigment: mixPigments(OCHRE, INK, 0.4),
+      density: 1.8,
+      pressure: 1,
+      isFlat: true,
+    });
   }
 }

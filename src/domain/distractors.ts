@@ -1,0 +1,25 @@
+import type { Phrase } from '../content/phrase';
+import { selectRandomItem, type RandomSource } from './random';
+
+/** Homophones count as equal, because a child who cannot read chooses by sound. */
+function areDistinguishable(first: Phrase, second: Phrase): boolean {
+  return first.text !== second.text && first.pinyin !== second.pinyin;
+}
+
+/** Samples `count` of `candidates` that differ from `answers` and from each other. */
+export function selectDistractors<Candidate extends Phrase>(
+  candidates: Candidate[],
+  answers: Phrase[],
+  count: number,
+  random: RandomSource,
+): Candidate[] {
+  const distractors: Candidate[] = [];
+  while (distractors.length < count) {
+    const usedPhrases = [...answers, ...distractors];
+    const eligibleCandidates = candidates.filter((candidate) =>
+      usedPhrases.every((usedPhrase) => areDistinguishable(candidate, usedPhrase)),
+    );
+    distractors.push(selectRandomItem(eligibleCandidates, random));
+  }
+  return distractors;
+}

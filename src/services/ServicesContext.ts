@@ -1,0 +1,15 @@
+import { createContext, use } from 'react';
+import { stringsByLocale, type Strings } from '../locales/strings';
+import type { Services } from './Services';
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext provider');
+  return services;
+}
+
+export function useStrings(): Strings {
+  return stringsByLocale[useServices().locale];
+}

@@ -1,0 +1,84 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { Level } from '../content/types';
+import { applyPractice, type CheckResult } from '../domain/recitation';
+import type { QuizRound } from '../domain/round';
+import type { Services } from '../services/Services';
+import { DEFAULT_LEVEL, type StoredProgress } from '../storage/ProgressRepository';
+import { createWriteQueue, type Write } from './createWriteQueue';
+
+export type ProgressState = StoredProgress & {
+  isLoaded: boolean;
+  /** True from a failed write of the child's progress until a later write succeeds. */
+  hasUnsavedChanges: boolean;
+  /** Never rejects: a failed read leaves the progress empty. */
+  loadProgress(): Promise<void>;
+
+  // The child's actions never reject. A failed write is retried before the next one.
+  markPoemRead(poemId: string): Promise<void>;
+  recordPractice(poemId: string, checkResult?: CheckResult): Promise<void>;
+  recordRound(round: QuizRound): Promise<void>;
+
+  // The parent's actions reject when the write fails, and then change nothing.
+  changeLevel(level: Level): Promise<void>;
+  resetProgress(): Promise<void>;
+};
+
+const EMPTY_PROGRESS: Omit<StoredProgress, 'level'> = {
+  readPoemIds: new Set(),
+  rewards: { correctTotal: 0, stickerAwards: [] },
+  recitations: new Map(),
+};
+
+export function createProgressStore({ repository, clock }: Services): StoreApi<ProgressState> {
+  const writeQueue = createWriteQueue();
+
+  return createStore<ProgressState>((set, get) => {
+    function saveWithRetry(write: Write): Promise<void> {
+      return writeQueue.enqueueWrite(write).then(
+        () => set({ hasUnsavedChanges: false }),
+        () => set({ hasUnsavedChanges: true }),
+      );
+    }
+
+    return {
+      ...EMPTY_PROGRESS,
+      level: DEFAULT_LEVEL,
+      isLoaded: false,
+      hasUnsavedChanges: false,
+
+      async loadProgress() {
+        const progress = await repository.loadProgress().catch(() => EMPTY_PROGRESS);
+        set({ ...progress, isLoaded: true });
+        await saveWithRetry(() => repository.abandonRoundsInProgress());
+      },
+
+      markPoemRead(poemId) {
+        const readAt = clock.now().toISOString();
+        set({ readPoemIds: new Set(get().readPoemIds).add(poemId) });
+        return saveWithRetry(() => repository.saveReadMark(poemId, readAt));
+      },
+
+      recordPractice(poemId, checkResult) {
+        const practice = { poemId, checkResult, practisedAt: clock.now().toISOString() };
+        const recitation = applyPractice(get().recitations.get(poemId), practice);
+        set({ recitations: new Map(get().recitations).set(poemId, recitation) });
+        return saveWithRetry(() => repository.savePractice(practice));
+      },
+
+      // Rewards come from the repository, so a sticker is shown only after it is stored.
+      recordRound(round) {
+        return saveWithRetry(async () => set({ rewards: await repository.saveRound(round) }));
+      },
+
+      async changeLevel(level) {
+        await repository.saveLevel(level, clock.now().toISOString());
+        set({ level });
+      },
+
+      async resetProgress() {
+        await writeQueue.supersedePendingWrites(() => repository.resetProgress());
+        set({ ...EMPTY_PROGRESS, hasUnsavedChanges: false });
+      },
+    };
+  });
+}

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { cardStyles } from '../../theme/tokens';
+import { TapTarget, type TapTargetProps } from './TapTarget';
+
+type Props = Omit<TapTargetProps, 'style'> & { style?: StyleProp<ViewStyle> };
+
+export function PressableCard({ style, ...tapTargetProps }: Props): ReactElement {
+  return (
+    <TapTarget
+      style={({ pressed }) => [cardStyles.resting, style, pressed && cardStyles.pressed]}
+      {...tapTargetProps}
+    />
+  );
+}

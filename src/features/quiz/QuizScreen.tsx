@@ -1,0 +1,104 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { useEffect, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { ListenButton } from '../../components/controls/ListenButton';
+import { ScreenContainer } from '../../components/layout/ScreenContainer';
+import { ButtonRow, ScreenFooter } from '../../components/layout/ScreenFooter';
+import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { FallingPetals } from '../../components/motion/FallingPetals';
+import { StatusNotices } from '../../components/notices/StatusNotices';
+import type { SpokenPhrase } from '../../content/phrase';
+import { getCurrentAnswer, isCorrectOption } from '../../domain/round';
+import type { ScreenProps } from '../../navigation/types';
+import { useServices, useStrings } from '../../services/ServicesContext';
+import { selectRound } from '../../state/roundStore';
+import { useRoundStore } from '../../state/stores';
+import { useSpeechPlayer } from '../../state/useSpeechPlayer';
+import { AnswerOptions } from './components/AnswerOptions';
+import { QuestionPanel } from './components/QuestionPanel';
+import { QuizHeader } from './components/QuizHeader';
+import { createQuestionUtterances, createSolutionUtterance } from './questionSpeech';
+import { useRoundStickers } from './useRoundStickers';
+
+export function QuizScreen({ navigation }: ScreenProps<'Quiz'>): ReactElement {
+  const { chime } = useServices();
+  const { quiz } = useStrings();
+  const player = useSpeechPlayer();
+  const round = useRoundStore(selectRound);
+  const chooseOption = useRoundStore((state) => state.chooseOption);
+  const showNextQuestion = useRoundStore((state) => state.showNextQuestion);
+  const leaveRound = useRoundStore((state) => state.leaveRound);
+  const stickers = useRoundStickers(round.id);
+  const [shownStickerCount, setShownStickerCount] = useState(0);
+  const [hasListened, setHasListened] = useState(false);
+
+  const question = round.questions[round.questionIndex];
+  const answer = getCurrentAnswer(round);
+  const newSticker = answer && stickers.at(shownStickerCount);
+
+  useEffect(() => navigation.addListener('beforeRemove', leaveRound), [navigation, leaveRound]);
+
+  function handleListen(): void {
+    setHasListened(true);
+    if (answer) player.startSpeech(createSolutionUtterance(question));
+    else player.startSpeech(...createQuestionUtterances(question));
+  }
+
+  function handleOptionPress(option: SpokenPhrase): void {
+    const isCorrect = isCorrectOption(question, option);
+    void chooseOption(option);
+    chime.play(isCorrect ? 'correct' : 'incorrect');
+    AccessibilityInfo.announceForAccessibility(
+      isCorrect ? quiz.correctFeedback : quiz.formatCorrection(question.correct.text),
+    );
+    // A child who listens to the questions also needs to hear their solutions.
+    if (hasListened) player.startSpeech(createSolutionUtterance(question));
+  }
+
+  function handleNext(): void {
+    player.stopSpeech();
+    if (newSticker) setShownStickerCount(shownStickerCount + 1);
+    if (round.state === 'finished') navigation.replace('RoundResult');
+    else showNextQuestion();
+  }
+
+  return (
+    <ScreenContainer>
+      <QuizHeader questionIndex={round.questionIndex} />
+      <ScreenScrollView
+        key={round.questionIndex}
+        isAboveFooter
+        contentContainerStyle={styles.content}
+      >
+        <QuestionPanel question={question} answer={answer} newSticker={newSticker} />
+        <AnswerOptions
+          question={question}
+          answer={answer}
+          spokenOptionIndex={player.highlightIndex}
+          onOptionPress={handleOptionPress}
+        />
+      </ScreenScrollView>
+      <ScreenFooter>
+        <StatusNotices isVoiceMissing={player.isVoiceMissing} />
+        <ButtonRow>
+          <ListenButton player={player} isIconOnly={answer !== undefined} onListen={handleListen} />
+          {answer && (
+            <ActionButton
+              label={quiz.next}
+              icon={ArrowRight}
+              variant="primary"
+              isFlexible
+              onPress={handleNext}
+            />
+          )}
+        </ButtonRow>
+      </ScreenFooter>
+      {newSticker && <FallingPetals />}
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 8, paddingTop: 0, justifyContent: 'space-evenly' },
+});

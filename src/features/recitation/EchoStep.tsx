@@ -1,0 +1,65 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import { useEffect, useState, type ReactElement } from 'react';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { ListenButton } from '../../components/controls/ListenButton';
+import { ButtonRow } from '../../components/layout/ScreenFooter';
+import { PoemSheet } from '../../components/verse/PoemSheet';
+import { VerseLine } from '../../components/verse/VerseLine';
+import { useStrings } from '../../services/ServicesContext';
+import { createLineUtterance } from '../../services/speech/utterance';
+import { StepFooter } from './StepFooter';
+import { stepIcons, type StepProps } from './steps';
+
+/** Speaks one line and waits until the child asks for the next. */
+export function EchoStep({ poem, player, onStepChange }: StepProps): ReactElement {
+  const { recite } = useStrings();
+  const { startSpeech, isVoiceMissing } = player;
+  const [currentLineIndex, setCurrentLineIndex] = useState(0);
+
+  useEffect(() => {
+    startSpeech(createLineUtterance(poem, currentLineIndex));
+  }, [startSpeech, poem, currentLineIndex]);
+
+  function repeatCurrentLine(): void {
+    startSpeech(createLineUtterance(poem, currentLineIndex));
+  }
+
+  const nextAction =
+    currentLineIndex < poem.lines.length - 1
+      ? {
+          label: recite.nextLine,
+          icon: ArrowDown,
+          onPress: () => setCurrentLineIndex(currentLineIndex + 1),
+        }
+      : { label: recite.steps.half, icon: stepIcons.half, onPress: () => onStepChange('half') };
+
+  return (
+    <>
+      <PoemSheet
+        poem={poem}
+        activeLineIndex={currentLineIndex}
+        renderLine={(lineIndex) => (
+          <VerseLine
+            poem={poem}
+            lineIndex={lineIndex}
+            isHighlighted={lineIndex === currentLineIndex}
+            onPress={
+              lineIndex === currentLineIndex
+                ? repeatCurrentLine
+                : () => setCurrentLineIndex(lineIndex)
+            }
+          />
+        )}
+      />
+      <StepFooter
+        instruction={isVoiceMissing ? recite.silentEchoInstruction : recite.instructions.echo}
+        isVoiceMissing={isVoiceMissing}
+      >
+        <ButtonRow>
+          <ListenButton player={player} onListen={repeatCurrentLine} />
+          <ActionButton {...nextAction} variant="primary" isFlexible />
+        </ButtonRow>
+      </StepFooter>
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { BackdropContainer } from '../../components/layout/BackdropContainer';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { getPoem } from '../../content/collection';
+import type { ScreenProps } from '../../navigation/types';
+import { useProgressStore } from '../../state/stores';
+import { useSpeechPlayer } from '../../state/useSpeechPlayer';
+import { CheckStep } from './CheckStep';
+import { EchoStep } from './EchoStep';
+import { createHalfMask, createInitialsMask } from './mask';
+import { MaskStep } from './MaskStep';
+import type { ReciteStep } from './steps';
+import { StepSelector } from './StepSelector';
+
+export function ReciteScreen({ navigation, route }: ScreenProps<'Recite'>): ReactElement {
+  const { poemId, isReview } = route.params;
+  const poem = getPoem(poemId);
+  const player = useSpeechPlayer();
+  const recordPractice = useProgressStore((state) => state.recordPractice);
+  const [step, setStep] = useState<ReciteStep>(isReview ? 'check' : 'echo');
+
+  useEffect(() => {
+    void recordPractice(poemId);
+  }, [recordPractice, poemId]);
+
+  function changeStep(nextStep: ReciteStep): void {
+    player.stopSpeech();
+    setStep(nextStep);
+  }
+
+  const stepProps = { poem, player, onStepChange: changeStep };
+
+  return (
+    <BackdropContainer backdropId={poem.backdropId}>
+      <ScreenHeader>
+        <StepSelector currentStep={step} onStepChange={changeStep} />
+      </ScreenHeader>
+      {step === 'echo' && <EchoStep {...stepProps} />}
+      {step === 'half' && (
+        <MaskStep {...stepProps} createMask={createHalfMask} nextStep="initials" />
+      )}
+      {step === 'initials' && (
+        <MaskStep {...stepProps} createMask={createInitialsMask} nextStep="check" />
+      )}
+      {step === 'check' && <CheckStep {...stepProps} onDone={navigation.goBack} />}
+    </BackdropContainer>
+  );
+}

@@ -1,6 +1,5 @@
 import { defineBackdrop } from '../engine/backdrop';
-import { LEAF_PRESSURE, paintDot, paintStroke } from '../engine/brush';
-import { lerp, smoothstep } from '../engine/math';
+import { lerp } from '../engine/math';
 import {
   GAMBOGE,
   INDIGO,
@@ -8,24 +7,27 @@ import {
   OCHRE,
   ORANGE,
   ROUGE,
-  SAP_GREEN,
   VERMILION,
-  WHITE,
   mixPigments,
 } from '../engine/pigments';
-import { transformSheet, type Sheet } from '../engine/sheet';
+import { transformSheet, type Sheet, type SheetTransform } from '../engine/sheet';
+import type { Branch } from '../subjects/bark';
 import { paintBoatman } from '../subjects/boatman';
 import { paintBreakingWave } from '../subjects/breakingWave';
+import { paintCliffs, type Cliff } from '../subjects/cliff';
+import { paintCloudStreak } from '../subjects/cloudStreak';
 import { paintDistantBird } from '../subjects/distantBird';
 import { paintFarRidge } from '../subjects/farRidge';
 import { paintGradedWash } from '../subjects/gradedWash';
-import { paintMountain, type MountainPalette } from '../subjects/mountain';
+import { paintMistBank } from '../subjects/mistBank';
 import { paintPeachTree } from '../subjects/peachTree';
 import { paintPoet } from '../subjects/poet';
 import { paintReflection } from '../subjects/reflection';
-import { paintRiverJunk } from '../subjects/riverJunk';
+import { paintJunkWake, paintRiverJunk } from '../subjects/riverJunk';
 import { paintSandbar } from '../subjects/sandbar';
+import { paintSkyGlow } from '../subjects/skyGlow';
 import { paintStoneTerrace } from '../subjects/stoneTerrace';
+import { paintSunDisc } from '../subjects/sunDisc';
 import { paintSwell } from '../subjects/swell';
 import { paintTower } from '../subjects/tower';
 
@@ -33,11 +35,33 @@ const HORIZON_Y = 1880;
 const RIVER_BLUE = mixPigments(INDIGO, MALACHITE, 0.18);
 const DUSK_VIOLET = mixPigments(INDIGO, ROUGE, 0.25);
 const SUNSET_RED = mixPigments(ORANGE, VERMILION, 0.3);
-const SUNLIT_ROCK: MountainPalette = {
-  base: OCHRE,
-  slope: mixPigments(OCHRE, INDIGO, 0.3),
-  summit: mixPigments(SAP_GREEN, INDIGO, 0.3),
+const SKYLINES = {
+  leftFar: '-90,1420 20,1330 100,1380 170,1370 270,1500 360,1530 480,1680',
+  leftMiddle: '-90,1640 30,1570 130,1630 230,1610 380,1740 480,1770 640,1880',
+  leftBank: '-90,1800 20,1740 90,1790 170,1830 300,1810 440,1870 520,1880 640,1935',
+  rightFar: '930,1800 1030,1660 1090,1650 1150,1570 1260,1600',
+  rightMiddle: '730,1890 830,1846 900,1826 960,1780 1020,1790 1110,1722 1180,1750 1260,1790',
+  rightBank: '930,1935 1030,1886 1090,1876 1140,1840 1260,1860',
 };
+const HEADLAND = {
+  mistHeight: 20,
+  facing: 1,
+  palette: { base: OCHRE, slope: mixPigments(MALACHITE, INDIGO, 0.4), summit: INDIGO },
+} satisfies Partial<Cliff>;
+const HEADLAND_CLIFFS: Cliff[] = [
+  {
+    ...HEADLAND,
+    skyline: '180,2220 300,2196 400,2192 480,2164 566,2172 586,2260 625,2310 650,2420',
+    baseY: 2450,
+    strength: 0.8,
+  },
+  {
+    ...HEADLAND,
+    skyline: '-40,2104 40,2094 120,2130 190,2160 226,2260 300,2300 350,2460',
+    baseY: 2500,
+    strength: 1.05,
+  },
+];
 const CLOUD_STREAKS = [
   '-80,420 200,390 520,410',
   '60,470 300,455 620,470',
@@ -53,69 +77,28 @@ const BIRDS = [
   { x: 716, y: 1786, scale: 0.42 },
 ];
 
+const PEACH_BRANCHES: Branch[] = [
+  ['-10,30 12,-40 -10,-100 4,-150', 28],
+  ['10,-50 56,-70 84,-120', 13],
+  ['-8,-96 -56,-130 -80,-190', 13],
+  ['0,-140 -26,-200 -14,-270', 11],
+  ['0,-136 40,-180 52,-240', 11],
+];
+
 function paintSunset(sheet: Sheet): void {
   paintGradedWash(sheet, -20, 900, mixPigments(ORANGE, GAMBOGE, 0.3), 0.15);
-  paintDot(sheet, 760, 1720, 620, {
-    aspect: 0.36,
-    pigment: GAMBOGE,
-    density: 0.2,
-    bleed: 90,
-    softness: 1,
-  });
-  paintDot(sheet, 900, 1780, 330, {
-    aspect: 0.36,
-    pigment: SUNSET_RED,
-    density: 0.14,
-    bleed: 60,
-    softness: 1,
-  });
-  for (const streak of CLOUD_STREAKS) {
-    paintStroke(sheet, streak, {
-      width: sheet.random(40, 64),
-      pigment: SUNSET_RED,
-      density: 0.065,
-      pressure: LEAF_PRESSURE,
-      side: 0.6,
-      dryness: [0.1, 0.4],
-      bleed: 9,
-      softness: 0.5,
-      roughness: 6,
-    });
-  }
-  paintDot(sheet, 890, 1785, 80, {
-    jitter: 0.008,
-    pigment: VERMILION,
-    density: 0.9,
-    bleed: 6,
-    halo: 0.14,
-    mottle: 0.4,
-    mask: (x, y) => smoothstep(1850, 1730, y + 0.3 * (x - 890)),
-  });
+  paintSkyGlow(sheet, 760, 1730, 620, GAMBOGE, 0.18);
+  paintSkyGlow(sheet, 900, 1780, 330, SUNSET_RED, 0.14);
+  for (const streak of CLOUD_STREAKS) paintCloudStreak(sheet, streak, SUNSET_RED);
+  paintSunDisc(sheet, 890, 1785, 80, VERMILION, 0.9);
+  for (const bird of BIRDS) paintDistantBird(transformSheet(sheet, { ...bird, rotation: -0.2 }));
 }
 
-function paintFarShores(sheet: Sheet): void {
-  paintFarRidge(
-    sheet,
-    '-90,1420 20,1330 100,1380 170,1370 270,1500 360,1530 480,1680',
-    1700,
-    0.1,
-    DUSK_VIOLET,
-  );
-  paintFarRidge(
-    sheet,
-    '-90,1640 30,1570 130,1630 230,1610 380,1740 480,1770 640,1880',
-    1900,
-    0.14,
-    DUSK_VIOLET,
-  );
-  paintFarRidge(sheet, '930,1800 1030,1660 1090,1650 1150,1570 1260,1600', 1830, 0.15, DUSK_VIOLET);
-  paintFarRidge(
-    sheet,
-    '730,1890 830,1846 900,1826 960,1780 1020,1790 1110,1722 1180,1750 1260,1790',
-    1915,
-    0.55,
-    DUSK_VIOLET,
-  );
+function paintFarHills(sheet: Sheet): void {
+  paintFarRidge(sheet, SKYLINES.leftFar, 1700, 0.1, DUSK_VIOLET);
+  paintFarRidge(sheet, SKYLINES.leftMiddle, 1900, 0.14, DUSK_VIOLET);
+  paintFarRidge(sheet, SKYLINES.rightFar, 1830, 0.15, DUSK_VIOLET);
+  paintFarRidge(sheet, SKYLINES.rightMiddle, 1915, 0.55, DUSK_VIOLET);
 }
 
 /** Paints one row of waves per entry of `troughYs`, larger and darker with nearness. */
@@ -132,99 +115,48 @@ function paintWaves(sheet: Sheet, troughYs: readonly number[]): void {
   }
 }
 
+function paintBreaker(sheet: Sheet, transform: SheetTransform): void {
+  paintBreakingWave(transformSheet(sheet, { ...transform, isMirrored: true }), RIVER_BLUE, 0.55);
+}
+
 function paintRiverbanks(sheet: Sheet): void {
-  paintMountain(
-    transformSheet(sheet, { seed: 1 }),
-    '960,1935 1040,1890 1090,1884 1140,1840 1260,1860',
-    1965,
-    0.4,
-    SUNLIT_ROCK,
-  );
-  paintSandbar(transformSheet(sheet, { seed: 2 }), 950, 1944, 300);
-  paintDot(sheet, 150, 2040, 400, {
-    aspect: 0.42,
-    pigment: GAMBOGE,
-    density: 0.03,
-    opacity: 1,
-    bleed: 40,
-    softness: 1,
-    jitter: 0.04,
-  });
-  paintFarRidge(
-    transformSheet(sheet, { seed: 3 }),
-    '-90,1800 20,1740 90,1790 170,1830 300,1810 440,1870 520,1880 640,1935',
-    1990,
-    0.4,
-    RIVER_BLUE,
-  );
+  paintFarRidge(sheet, SKYLINES.rightBank, 1975, 0.45, RIVER_BLUE);
+  paintSandbar(sheet, 960, 1944, 300);
+  paintMistBank(sheet, { x: 130, y: 2040, radiusX: 520, radiusY: 190 });
+  paintFarRidge(sheet, SKYLINES.leftBank, 2060, 0.38, RIVER_BLUE);
 }
 
-function paintFisherman(sheet: Sheet): void {
-  paintBoatman(transformSheet(sheet, { x: -96, y: -8, scale: 0.62 }));
+function paintFishingBoat(sheet: Sheet): void {
+  paintRiverJunk(sheet, OCHRE, (deck) =>
+    paintBoatman(transformSheet(deck, { x: -100, y: -12, scale: 0.68 })),
+  );
+  paintJunkWake(sheet, RIVER_BLUE);
 }
 
-function paintTowerBank(sheet: Sheet): void {
-  paintPeachTree(transformSheet(sheet, { x: 60, y: 2110, scale: 0.7, seed: 3 }), [
-    ['-10,30 12,-40 -10,-100 4,-150', 28],
-    ['10,-50 56,-70 84,-120', 13],
-    ['-8,-96 -56,-130 -80,-190', 13],
-    ['0,-140 -26,-200 -14,-270', 11],
-    ['0,-136 40,-180 52,-240', 11],
-  ]);
+function paintHeadland(sheet: Sheet): void {
+  paintPeachTree(transformSheet(sheet, { x: 60, y: 2110, scale: 0.7, seed: 3 }), PEACH_BRANCHES);
   paintStoneTerrace(transformSheet(sheet, { x: 345, y: 2112, seed: 4 }), 215, 100);
-  paintTower(transformSheet(sheet, { x: 285, y: 2114, seed: 5 }));
-  paintPoet(transformSheet(sheet, { x: 514, y: 2113, scale: 0.76, seed: 6 }));
-  paintMountain(
-    transformSheet(sheet, { seed: 6 }),
-    '-90,2110 30,2090 120,2130 190,2150 280,2195 400,2190 480,2160 570,2172 590,2250 625,2300 640,2420 720,2560',
-    2900,
-    0.8,
-    SUNLIT_ROCK,
-  );
-  paintMountain(
-    transformSheet(sheet, { seed: 11 }),
-    '-90,2330 40,2290 140,2330 220,2400 320,2410 400,2480 520,2580',
-    2680,
-    1.1,
-    SUNLIT_ROCK,
-  );
+  paintTower(transformSheet(sheet, { x: 285, y: 2116, seed: 5 }));
+  paintPoet(transformSheet(sheet, { x: 508, y: 2114, scale: 0.72, seed: 6 }));
+  paintCliffs(sheet, HEADLAND_CLIFFS);
 }
 
 function paintGreatRiver(sheet: Sheet): void {
   paintSunset(transformSheet(sheet, { seed: 1 }));
-  paintFarShores(transformSheet(sheet, { seed: 2 }));
-  for (const bird of BIRDS) paintDistantBird(transformSheet(sheet, { ...bird, rotation: -0.2 }));
+  paintFarHills(transformSheet(sheet, { seed: 2 }));
   paintWaves(sheet, [1892, 1908, 1928, 1952, 1982, 2018, 2060, 2108]);
   paintReflection(sheet, 900, 1900, 130, 120, SUNSET_RED, 0.35);
-  paintRiverbanks(sheet);
-  paintReflection(sheet, 800, 2106, 190, 30, RIVER_BLUE, 0.3);
-  paintRiverJunk(
-    transformSheet(sheet, { x: 800, y: 2086, scale: 0.74, rotation: -0.1, seed: 7 }),
-    OCHRE,
-    paintFisherman,
+  paintRiverbanks(transformSheet(sheet, { seed: 3 }));
+  paintFishingBoat(
+    transformSheet(sheet, { x: 766, y: 2056, scale: 0.64, rotation: -0.08, seed: 7 }),
   );
-  paintStroke(sheet, '905,2082 870,2086 810,2102 750,2103 680,2108', {
-    width: 9,
-    pigment: WHITE,
-    opacity: 1,
-    pressure: LEAF_PRESSURE,
-    dryness: [0.1, 0.45],
-    roughness: 3,
-  });
-  paintWaves(sheet, [2164, 2228]);
-  paintBreakingWave(
-    transformSheet(sheet, { x: 1030, y: 2200, scale: 0.95, isMirrored: true, seed: 8 }),
-    RIVER_BLUE,
-    0.5,
-  );
+  paintWaves(sheet, [2164]);
+  paintBreaker(sheet, { x: 1070, y: 2140, scale: 0.7, seed: 8 });
+  paintWaves(sheet, [2228]);
+  paintBreaker(sheet, { x: 830, y: 2232, scale: 1.05, seed: 9 });
   paintWaves(sheet, [2304]);
-  paintBreakingWave(
-    transformSheet(sheet, { x: 800, y: 2310, scale: 1.15, isMirrored: true, seed: 9 }),
-    RIVER_BLUE,
-    0.6,
-  );
-  paintWaves(sheet, [2390, 2490, 2580]);
-  paintTowerBank(sheet);
+  paintHeadland(sheet);
+  paintWaves(sheet, [2410, 2496, 2580]);
 }
 
 export const artwork = defineBackdrop({ paint: paintGreatRiver });

@@ -1,6 +1,5 @@
 import { defineBackdrop } from '../engine/backdrop';
-import { LEAF_PRESSURE, paintDot, paintStroke } from '../engine/brush';
-import { lerp, smoothstep } from '../engine/math';
+import { paintStroke } from '../engine/brush';
 import {
   GAMBOGE,
   INDIGO,
@@ -11,14 +10,13 @@ import {
   ROUGE,
   SAP_GREEN,
   VERMILION,
-  WHITE,
   mixPigments,
 } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
-import { parsePoints, type Point } from '../engine/spline';
+import { parsePoints } from '../engine/spline';
 import { BARK } from '../subjects/bark';
 import { paintBoatman } from '../subjects/boatman';
-import { paintCliff, type Cliff } from '../subjects/cliff';
+import { paintCliffs, type Cliff } from '../subjects/cliff';
 import { paintDistantGibbon } from '../subjects/distantGibbon';
 import { paintFarRidge } from '../subjects/farRidge';
 import { paintGradedWash } from '../subjects/gradedWash';
@@ -27,8 +25,11 @@ import type { MountainPalette } from '../subjects/mountain';
 import { paintPineFoliage } from '../subjects/pine';
 import { paintPoet } from '../subjects/poet';
 import { paintReflection } from '../subjects/reflection';
-import { paintRiverJunk } from '../subjects/riverJunk';
+import { paintRiverCurrent } from '../subjects/riverCurrent';
+import { paintJunkWake, paintRiverJunk } from '../subjects/riverJunk';
 import { paintScrollCloud } from '../subjects/scrollCloud';
+import { paintSkyGlow } from '../subjects/skyGlow';
+import { paintSunDisc } from '../subjects/sunDisc';
 
 const JADE = mixPigments(MALACHITE, INDIGO, 0.15);
 const DARK_JADE = mixPigments(JADE, INK, 0.3);
@@ -117,118 +118,46 @@ const CLOUDS = [
   { x: 70, y: 1080, scale: 0.85, pigment: DAWN_GOLD, density: 0.26 },
   { x: 1080, y: 560, scale: 1, isMirrored: true, pigment: DAWN_PINK, density: 0.22 },
 ];
-const WAKE = [
-  '140,12 122,5 90,16 30,22 -40,21 -130,19',
-  '156,22 128,19 90,30 20,37',
-  '-84,28 -130,31 -170,26 -216,30',
-];
+const FAR_SKYLINE = '280,1800 400,1740 470,1790 540,1830 620,1815 690,1800 740,1840 810,1900';
 
 function paintDawn(sheet: Sheet): void {
   paintGradedWash(sheet, -20, 860, DAWN_PINK, 0.1);
-  paintDot(sheet, 600, 1620, 380, {
-    aspect: 0.75,
-    pigment: DAWN_PINK,
-    density: 0.08,
-    bleed: 90,
-    softness: 1,
-  });
-  paintDot(sheet, 682, 1752, 60, {
-    jitter: 0.008,
-    pigment: ORANGE,
-    density: 0.62,
-    bleed: 6,
-    halo: 0.14,
-    load: (_, y) => smoothstep(1860, 1690, y),
-  });
-}
-
-function paintCliffs(sheet: Sheet, cliffs: readonly Cliff[]): void {
-  cliffs.forEach((cliff, seed) => paintCliff(transformSheet(sheet, { seed }), cliff));
-}
-
-function paintCurrent(sheet: Sheet): void {
-  const { random } = sheet;
-  paintGradedWash(sheet, 2560, 1640, JADE, 0.4);
-  for (let row = 0; row < 24; row++) {
-    const y = 1960 + row * 24;
-    const size = lerp(0.4, 1.4, smoothstep(1900, 2500, y));
-    const startX = 170 + (row % 3) * 220 + random(-80, 80);
-    const traceRipple = (offsetY: number): Point[] =>
-      [0, 1, 2, 3, 4].map((step) => [
-        startX + step * 70 * size,
-        y + (offsetY + (step % 2) * random(4, 13)) * size,
-      ]);
-    const ripple = { pressure: LEAF_PRESSURE, dryness: [0.1, 0.45] };
-    paintStroke(sheet, traceRipple(12), {
-      ...ripple,
-      width: 26 * size,
-      pigment: JADE,
-      density: 0.14,
-      bleed: 4,
-      softness: 0.5,
-    });
-    paintStroke(sheet, traceRipple(0), {
-      ...ripple,
-      width: 5 * size,
-      pigment: WHITE,
-      opacity: 0.7,
-    });
-  }
+  paintSkyGlow(sheet, 600, 1620, 560, DAWN_PINK, 0.07);
+  paintSkyGlow(sheet, 660, 1760, 240, GAMBOGE, 0.16);
+  paintSunDisc(sheet, 664, 1752, 58, ORANGE, 0.8);
 }
 
 /** Paints a pine bough that grows to the left from the origin, with a gibbon hanging from it. */
 function paintGibbonOnPine(sheet: Sheet): void {
-  paintStroke(sheet, '0,0 -46,-36 -106,-42 -156,-56 -230,-50', { ...BARK, width: 19, opacity: 1 });
+  paintStroke(sheet, '10,4 -46,-36 -106,-42 -156,-56 -210,-52', { ...BARK, width: 19, opacity: 1 });
   paintStroke(sheet, '-46,-36 -70,-74 -106,-88', { ...BARK, width: 9 });
-  for (const [x, y] of parsePoints('-86,-94 -130,-92 -226,-56 4,8')) paintPineFoliage(sheet, x, y);
-  paintDistantGibbon(transformSheet(sheet, { x: -134, y: -52, scale: 0.9 }));
-}
-
-function paintCrew(sheet: Sheet): void {
-  paintBoatman(transformSheet(sheet, { x: -102, y: -14, scale: 0.72 }));
-  paintPoet(transformSheet(sheet, { x: 88, y: -7, scale: 0.68 }));
+  for (const [x, y] of parsePoints('-86,-94 -130,-92 -206,-58')) paintPineFoliage(sheet, x, y);
+  paintDistantGibbon(transformSheet(sheet, { x: -134, y: -52, scale: 0.95 }));
 }
 
 function paintBoat(sheet: Sheet): void {
-  paintReflection(sheet, 0, 24, 210, 24, DARK_JADE, 0.35);
   paintReflection(sheet, -10, 52, 110, 70, VERMILION, 0.2);
-  paintRiverJunk(sheet, mixPigments(VERMILION, ORANGE, 0.15), paintCrew);
-  for (const path of WAKE) {
-    paintStroke(transformSheet(sheet, { y: 4 }), path, {
-      width: 8,
-      pigment: JADE,
-      density: 0.3,
-      pressure: LEAF_PRESSURE,
-      bleed: 3,
-    });
-    paintStroke(sheet, path, {
-      width: 8,
-      pigment: WHITE,
-      opacity: 0.95,
-      pressure: [0.3, 1, 0.7, 0.5, 0.05],
-      dryness: [0.1, 0.3, 0.55],
-      roughness: 2,
-    });
-  }
+  paintRiverJunk(sheet, mixPigments(VERMILION, ORANGE, 0.15), (deck) => {
+    paintBoatman(transformSheet(deck, { x: -102, y: -14, scale: 0.72 }));
+    paintPoet(transformSheet(deck, { x: 88, y: -7, scale: 0.68 }));
+  });
+  paintJunkWake(sheet, DARK_JADE);
 }
 
 function paintRiverGorge(sheet: Sheet): void {
   paintDawn(sheet);
   paintInHaze(sheet, JADE, 0.21, (layer) => paintCliffs(layer, FAR_CLIFFS));
-  paintFarRidge(
-    sheet,
-    '280,1800 400,1740 470,1790 540,1830 620,1815 690,1800 740,1840 810,1900',
-    1950,
-    0.22,
-  );
-  paintCurrent(transformSheet(sheet, { seed: 1 }));
-  for (const { pigment, density, ...transform } of CLOUDS)
+  paintFarRidge(sheet, FAR_SKYLINE, 1950, 0.22);
+  paintGradedWash(sheet, 2560, 1640, JADE, 0.38);
+  paintRiverCurrent(transformSheet(sheet, { seed: 1 }), 1960, JADE);
+  for (const { pigment, density, ...transform } of CLOUDS) {
     paintScrollCloud(transformSheet(sheet, transform), pigment, density);
-  paintReflection(sheet, 170, 2084, 290, 110, DARK_JADE, 0.26);
-  paintReflection(sheet, 1060, 2124, 290, 110, DARK_JADE, 0.26);
-  paintCliffs(sheet, NEAR_CLIFFS);
+  }
   paintGibbonOnPine(transformSheet(sheet, { x: 1030, y: 1830, seed: 3 }));
-  paintBoat(transformSheet(sheet, { x: 540, y: 2160, scale: 1.6, rotation: 0.02, seed: 2 }));
+  paintReflection(sheet, 180, 2084, 310, 110, DARK_JADE, 0.34);
+  paintReflection(sheet, 1050, 2124, 310, 110, DARK_JADE, 0.34);
+  paintCliffs(sheet, NEAR_CLIFFS);
+  paintBoat(transformSheet(sheet, { x: 536, y: 2156, scale: 1.6, rotation: 0.02, seed: 2 }));
 }
 
 export const artwork = defineBackdrop({ paint: paintRiverGorge });

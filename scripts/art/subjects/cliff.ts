@@ -2,7 +2,7 @@ import { paintDot, paintStroke, paintWash } from '../engine/brush';
 import { smoothstep } from '../engine/math';
 import { sampleFractal, sampleNoise } from '../engine/noise';
 import { BLUE_INK, mixPigments } from '../engine/pigments';
-import type { Sheet } from '../engine/sheet';
+import { transformSheet, type Sheet } from '../engine/sheet';
 import { parsePoints, sampleSpline, type Path, type Point } from '../engine/spline';
 import type { Mask } from '../engine/style';
 import type { MountainPalette } from './mountain';
@@ -182,4 +182,9 @@ export function paintCliff(sheet: Sheet, cliff: Cliff): void {
     const isGentleSlope = Math.abs(crest[index + 5][1] - crest[index][1]) < 18;
     if (isGentleSlope) paintScrub(sheet, cliff, crest[index + 2], mistMask);
   }
+}
+
+/** Paints `cliffs` from far to near, each with its index as its seed. */
+export function paintCliffs(sheet: Sheet, cliffs: readonly Cliff[]): void {
+  cliffs.forEach((cliff, seed) => paintCliff(transformSheet(sheet, { seed }), cliff));
 }

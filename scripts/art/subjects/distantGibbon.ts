@@ -8,12 +8,12 @@ const LEGS = ['-8,108 -30,108 -30,130 -38,135', '0,110 -6,128 6,146 -1,152'];
 const FACE = '-19,47 -11,43 -5,51 -9,63 -19,68 -29,63 -33,51 -27,43';
 const FUR: MarkOptions = {
   pigment: mixPigments(OCHRE, INK, 0.4),
-  density: 1.3,
-  opacity: 0.9,
-  bleed: 3,
-  halo: 0.3,
+  density: 1.45,
+  opacity: 1,
+  bleed: 2,
+  halo: 0.12,
   mottle: 0.7,
-  rim: 0.2,
+  rim: 0,
   roughness: 2,
 };
 

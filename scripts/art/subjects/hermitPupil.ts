@@ -33,6 +33,7 @@ const HERBS = [
   '-38,-70 -50,-76 -60,-72',
 ];
 const HAIR = '-19,-82 -21,-98 -10,-110 8,-111 20,-99 20,-99 8,-100 -6,-98 -13,-91';
+const HAIR_RIBBONS = ['2,-113 -14,-111 -24,-116 -33,-114', '-12,-111 -22,-108 -29,-102'];
 const RED_CLOTH: Fabric = { pigment: VERMILION, density: 0.68, shadePigment: VERMILION };
 const WICKER: Fabric = {
   pigment: mixPigments(GAMBOGE, OCHRE, 0.6),
@@ -63,14 +64,14 @@ function paintHerbBasket(sheet: Sheet): void {
 
 function paintHead(sheet: Sheet): void {
   const hair = { density: 2, jitter: 0.05, roughness: 0.4 };
-  for (const x of [-15, 12]) {
-    paintDot(sheet, x, -115, 8, hair);
-    paintDot(sheet, x * 0.85, -108, 6, {
-      ...hair,
+  paintDot(sheet, -6, -117, 8.5, hair);
+  for (const ribbon of HAIR_RIBBONS) {
+    paintStroke(sheet, ribbon, {
+      width: 5,
       pigment: VERMILION,
-      density: 1,
       opacity: 1,
-      aspect: 0.8,
+      pressure: [0.8, 1, 0.2],
+      roughness: 0.4,
     });
   }
   paintFigureFace(transformSheet(sheet, { y: -88, scale: 1.12 }));

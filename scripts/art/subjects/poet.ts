@@ -15,7 +15,7 @@ const LOWERED_SLEEVE = ['-8,-87 -23,-72 -43,-42', '-43,-42 -22,-35 -6,-46 -1,-68
 const CAP =
   '-18,-100 -20,-116 -13,-126 -14,-139 -2,-142 4,-129 14,-123 17,-116 17,-116 0,-117 -9,-111';
 const CAP_RIBBONS = ['-17,-119 -32,-121 -48,-113', '-17,-116 -29,-110 -41,-99'];
-const BEARD = '8,-89 9,-83 6,-75';
+const BEARD = '9,-90 12,-86 13,-80';
 const SASH = ['-16,-56 0,-53 17,-55', '9,-53 9,-38 3,-20'];
 const WHITE_SILK: Fabric = { pigment: WHITE, density: 1, shadePigment: INDIGO };
 
@@ -24,7 +24,13 @@ function paintHead(sheet: Sheet): void {
   paintWash(sheet, CAP, { density: 2, roughness: 0.4 });
   for (const ribbon of CAP_RIBBONS)
     paintStroke(sheet, ribbon, { ...FIGURE_LINE, width: 5, pressure: [0.4, 0.7, 1, 0.1] });
-  paintStroke(sheet, BEARD, { ...FIGURE_LINE, width: 6, pressure: [0.8, 0.8, 0.1] });
+  paintStroke(sheet, BEARD, {
+    ...FIGURE_LINE,
+    width: 7,
+    density: 2,
+    dryness: 0,
+    pressure: [1, 0.7, 0.1],
+  });
 }
 
 /** Paints a white-robed poet, 142 units tall, who stands on the origin and waves to the right. */

@@ -1,9 +1,18 @@
-import { createResist, paintStroke, paintWash } from '../engine/brush';
+import { LEAF_PRESSURE, createResist, paintStroke, paintWash } from '../engine/brush';
 import { lerp } from '../engine/math';
-import { GAMBOGE, INK, OCHRE, VERMILION, mixPigments, type Pigment } from '../engine/pigments';
-import type { Sheet } from '../engine/sheet';
+import {
+  GAMBOGE,
+  INK,
+  OCHRE,
+  VERMILION,
+  WHITE,
+  mixPigments,
+  type Pigment,
+} from '../engine/pigments';
+import { transformSheet, type Sheet } from '../engine/sheet';
 import { parsePoints, type Point } from '../engine/spline';
 import type { StrokeOptions } from '../engine/style';
+import { paintReflection } from './reflection';
 
 const SAIL =
   '40,-174 40,-174 0,-194 -40,-206 -40,-206 -56,-162 -65,-120 -68,-79 -66,-42 -66,-42 -12,-42 42,-38 42,-38 44,-72 45,-106 44,-142';
@@ -15,10 +24,15 @@ const BATTENS = [
   '-70,-79 -12,-81 46,-71',
   '-69,-42 -12,-42 45,-38',
 ];
-const RIGGING = ['12,-216 -14,-214 -40,-206', '-68,-44 -74,-26 -78,-8'];
+const RIGGING = ['12,-218 -14,-211 -40,-206', '-68,-44 -74,-26 -78,-8'];
 const GUNWALE = '-132,-27 -60,-6 50,-5 140,-25';
 const HULL = `-132,-27 ${GUNWALE} 140,-25 104,6 50,20 -60,20 -112,5`;
 const CANOPY = '-66,-4 -66,-4 -60,-27 -44,-34 -12,-33 -2,-24 2,-3 2,-3';
+const WAKE = [
+  '140,12 122,5 90,16 30,22 -40,21 -130,19',
+  '156,22 128,19 90,30 20,37',
+  '-84,28 -130,31 -170,28 -216,31',
+];
 const SPAR: StrokeOptions = {
   width: 3,
   density: 1.4,
@@ -104,7 +118,12 @@ export function paintRiverJunk(
   for (const rope of RIGGING)
     paintStroke(sheet, rope, { ...SPAR, width: 1.4, density: 0.6, pressure: 1 });
   paintSail(sheet, sailPigment);
-  paintStroke(sheet, '14,0 15,-120 12,-228', { ...SPAR, width: 4.5, pressure: [1, 0.6] });
+  paintStroke(sheet, '14,0 15,-120 12,-228', {
+    ...SPAR,
+    width: 4.5,
+    pressure: [1, 0.6],
+    dryness: 0.2,
+  });
   paintStroke(sheet, '14,-222 28,-226 40,-220 54,-223', {
     width: 10,
     pigment: VERMILION,
@@ -116,4 +135,26 @@ export function paintRiverJunk(
   paintCanopy(sheet);
   paintCrew?.(sheet);
   paintHull(sheet);
+}
+
+/** Paints the shadow and white wake of the junk, in its coordinates, over the foot of its hull. */
+export function paintJunkWake(sheet: Sheet, waterPigment: Pigment): void {
+  paintReflection(sheet, 0, 28, 210, 24, waterPigment, 0.3);
+  for (const path of WAKE) {
+    paintStroke(transformSheet(sheet, { y: 4 }), path, {
+      width: 8,
+      pigment: waterPigment,
+      density: 0.22,
+      pressure: LEAF_PRESSURE,
+      bleed: 3,
+    });
+    paintStroke(sheet, path, {
+      width: 8,
+      pigment: WHITE,
+      opacity: 0.95,
+      pressure: [0.3, 1, 0.7, 0.5, 0.05],
+      dryness: [0.1, 0.3, 0.55],
+      roughness: 2,
+    });
+  }
 }

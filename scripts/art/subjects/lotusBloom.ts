@@ -99,12 +99,13 @@ function paintWhitePetal(sheet: Sheet, petal: Petal): void {
   });
   for (const lateral of [-1, 1]) {
     paintStroke(sheet, traceMeridian(petal, lateral), {
-      width: 6,
-      pigment: mixPigments(INK, MALACHITE, 0.3),
-      density: 0.75,
-      pressure: [1, 0.5, 0.9, 0.3],
-      dryness: [0.05, 0.4],
-      roughness: 0.7,
+      width: 6.5,
+      pigment: mixPigments(INK, SAP_GREEN, 0.3),
+      density: 0.55,
+      load: [1.8, 0.8, 0.6],
+      pressure: [1, 0.35, 0.9, 0.1],
+      dryness: [0.1, 0.55],
+      bleed: 2,
     });
   }
 }

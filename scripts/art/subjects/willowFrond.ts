@@ -62,6 +62,7 @@ export function paintWillowFrond(sheet: Sheet, frond: WillowFrond): void {
     bleed: 18,
     softness: 1,
     mottle: 0.8,
+    mask,
   });
   paintStroke(sheet, stem, {
     width: 3,

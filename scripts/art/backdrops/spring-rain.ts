@@ -1,0 +1,204 @@
+import { defineBackdrop } from '../engine/backdrop';
+import { LEAF_PRESSURE, paintDot, paintStroke } from '../engine/brush';
+import {
+  BLUE_INK,
+  GAMBOGE,
+  INDIGO,
+  ORANGE,
+  ROUGE,
+  SAP_GREEN,
+  mixPigments,
+} from '../engine/pigments';
+import { type Sheet, transformSheet } from '../engine/sheet';
+import { parsePoints } from '../engine/spline';
+import { paintFarRidge } from '../subjects/farRidge';
+import { paintFineRain, paintRaindrop, paintRaindropRings } from '../subjects/fineRain';
+import { paintGradedWash } from '../subjects/gradedWash';
+import { paintGrassTuft } from '../subjects/grassTuft';
+import { paintInn } from '../subjects/inn';
+import { PEACH_PINK } from '../subjects/peachBlossom';
+import { type PeachBranch, paintPeachBranch } from '../subjects/peachBranch';
+import { paintReflection } from '../subjects/reflection';
+import { BLUETAIL_PLUMAGE, paintSongbird } from '../subjects/songbird';
+import { paintWeepingWillow } from '../subjects/weepingWillow';
+
+const RAIN_VIOLET = mixPigments(INDIGO, ROUGE, 0.22);
+const DAWN_PINK = mixPigments(ROUGE, ORANGE, 0.7);
+const PERCH: PeachBranch = {
+  branches: [
+    ['-40,2110 80,2040 100,2036 220,1972 250,1974 380,1998 520,1996 640,2040', 44],
+    ['10,2070 44,1950 26,1860 60,1780 130,1716', 20],
+    ['110,2036 190,2100 210,2102 350,2130', 16],
+    ['30,1870 8,1720 36,1580 14,1470 40,1340', 12],
+  ],
+  blossomCenters:
+    '34,2000 110,2066 18,1890 70,1772 118,1752 14,1690 20,1560 18,1450 170,2100 236,2124 300,2100 596,2034 36,2120 76,1836 196,2044 410,2020',
+  budCenters: '40,1338 44,1400 352,2132 644,2042 138,1708  40,1624',
+};
+const OVERHANG: PeachBranch = {
+  branches: [
+    ['-30,370 110,330 130,330 250,280 400,250', 24],
+    ['220,296 270,230 330,196', 10],
+  ],
+  blossomCenters: '60,326 200,304 270,236 330,272',
+  budCenters: '402,250 334,194 372,244',
+};
+
+function paintSky(sheet: Sheet): void {
+  paintGradedWash(sheet, -20, 900, RAIN_VIOLET, 0.12);
+  for (const [x, y] of parsePoints('640,50 1040,190')) {
+    paintDot(sheet, x, y, 340, {
+      aspect: 0.34,
+      pigment: RAIN_VIOLET,
+      density: 0.06,
+      bleed: 26,
+      softness: 0.6,
+      roughness: 16,
+      mottle: 0.7,
+    });
+  }
+  paintDot(sheet, 380, 1760, 520, {
+    aspect: 0.5,
+    pigment: DAWN_PINK,
+    density: 0.1,
+    bleed: 90,
+    softness: 1,
+  });
+  paintFarRidge(
+    sheet,
+    '-90,1480 80,1380 200,1430 330,1410 480,1540 700,1640',
+    1660,
+    0.11,
+    RAIN_VIOLET,
+  );
+  paintFarRidge(
+    sheet,
+    '60,1800 240,1660 360,1670 500,1590 620,1640 820,1780',
+    1830,
+    0.12,
+    RAIN_VIOLET,
+  );
+}
+
+function paintCourtyard(sheet: Sheet): void {
+  const { random } = sheet;
+  paintGradedWash(sheet, 2560, 1800, mixPigments(RAIN_VIOLET, INDIGO, 0.4), 0.22);
+  for (const lawn of ['1240,2110 860,2116 440,2104', '1260,2450 1060,2490 820,2540']) {
+    paintStroke(sheet, lawn, {
+      width: 80,
+      pigment: SAP_GREEN,
+      tipPigment: mixPigments(SAP_GREEN, BLUE_INK, 0.4),
+      density: 0.3,
+      side: -0.4,
+      bleed: 12,
+      softness: 0.65,
+      mottle: 0.7,
+      roughness: 6,
+    });
+  }
+  for (const [x, y] of parsePoints('470,2190 690,2206 200,2290 620,2340 330,2476')) {
+    const puddle = transformSheet(sheet, { x, y, scale: random(0.9, 1.4) });
+    paintStroke(puddle, '-170,4 -60,-2 60,4 170,-2', {
+      width: 54,
+      pigment: RAIN_VIOLET,
+      density: 0.09,
+      pressure: LEAF_PRESSURE,
+      dryness: [0, 0.4],
+      bleed: 6,
+      softness: 0.45,
+      roughness: 4,
+    });
+    paintRaindropRings(puddle);
+  }
+  paintReflection(sheet, 900, 2170, 170, 90, mixPigments(GAMBOGE, ORANGE, 0.3), 0.3);
+  for (const [x, y] of parsePoints('750,2116 1130,2140')) {
+    paintGrassTuft(transformSheet(sheet, { x, y }), 50, 6, 0.6);
+  }
+}
+
+/** Paints out-of-focus blossom behind the perch. */
+function paintBlossomWash(sheet: Sheet): void {
+  for (const [x, y] of parsePoints('30,1800 90,1900 20,2050 140,2110 60,2160 270,2110 380,2060')) {
+    paintDot(sheet, x, y, sheet.random(46, 72), {
+      pigment: PEACH_PINK,
+      density: 0.11,
+      bleed: 14,
+      softness: 0.65,
+      roughness: 12,
+      mottle: 0.7,
+    });
+  }
+}
+
+function paintPetal(sheet: Sheet, x: number, y: number, density: number): void {
+  const petal = transformSheet(sheet, {
+    x,
+    y,
+    rotation: sheet.random(-0.6, 0.6),
+    scale: sheet.random(0.8, 1.2),
+  });
+  paintStroke(petal, '-13,0 0,-2 12,1', {
+    width: 16,
+    pigment: PEACH_PINK,
+    density,
+    pressure: [0.15, 0.85, 1, 0.6],
+    load: [1.2, 0.7],
+    opacity: 1,
+    bleed: 2,
+  });
+}
+
+function paintFallenPetals(sheet: Sheet): void {
+  const { random } = sheet;
+  for (const [x, y] of parsePoints('130,2196 370,2190 590,2160 790,2190 330,2350 640,2470')) {
+    for (let count = 0; count < 5; count++) {
+      paintPetal(sheet, x + random(-70, 70), y + random(-24, 24), random(0.2, 0.55));
+    }
+  }
+  for (const [x, y] of parsePoints('30,760 62,930 40,1160 440,376')) {
+    paintPetal(sheet, x, y, 0.35);
+  }
+}
+
+function paintRain(sheet: Sheet): void {
+  paintFineRain(sheet, { top: -50, bottom: 290, spacing: 110, density: 0.32 });
+  paintFineRain(sheet, { top: 290, bottom: 1670, spacing: 150, density: 0.12 });
+  paintFineRain(sheet, { top: 1672, bottom: 2150, spacing: 94, density: 0.3 });
+  for (const [x, y] of parsePoints('698,1840 696,1886  644,2060 352,2150')) {
+    paintRaindrop(transformSheet(sheet, { x, y }));
+  }
+}
+
+function paintSpringRain(sheet: Sheet): void {
+  paintSky(sheet);
+  paintCourtyard(transformSheet(sheet, { seed: 1 }));
+  paintWeepingWillow(
+    transformSheet(sheet, { x: 1110, y: 2070, scale: 1.1, isMirrored: true, seed: 2 }),
+    20,
+  );
+  paintInn(transformSheet(sheet, { x: 1010, y: 2105, scale: 0.92, seed: 3 }));
+  paintRain(transformSheet(sheet, { seed: 4 }));
+  paintFallenPetals(transformSheet(sheet, { seed: 5 }));
+  paintPeachBranch(transformSheet(sheet, { seed: 10 }), OVERHANG);
+  paintBlossomWash(transformSheet(sheet, { seed: 9 }));
+  paintPeachBranch(transformSheet(sheet, { seed: 6 }), PERCH);
+  paintSongbird(
+    transformSheet(sheet, { x: 280, y: 1964, scale: 1.2, rotation: -0.14, seed: 7 }),
+    BLUETAIL_PLUMAGE,
+    'singing',
+  );
+  paintSongbird(
+    transformSheet(sheet, {
+      x: 510,
+      y: 1986,
+      scale: 0.98,
+      rotation: 0.14,
+      isMirrored: true,
+      seed: 8,
+    }),
+    BLUETAIL_PLUMAGE,
+    'listening',
+  );
+}
+
+export const artwork = defineBackdrop({ paint: paintSpringRain });

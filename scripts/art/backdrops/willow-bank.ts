@@ -1,0 +1,184 @@
+import { defineBackdrop } from '../engine/backdrop';
+import { LEAF_PRESSURE, paintDot, paintStroke } from '../engine/brush';
+import { smoothstep } from '../engine/math';
+import { GAMBOGE, INDIGO, INK, MALACHITE, OCHRE, mixPigments } from '../engine/pigments';
+import { type Sheet, transformSheet } from '../engine/sheet';
+import { BARK, paintBranches } from '../subjects/bark';
+import { paintDistantEgret } from '../subjects/distantEgret';
+import { paintFarRidge } from '../subjects/farRidge';
+import { paintGradedWash } from '../subjects/gradedWash';
+import { paintGrassyBank } from '../subjects/grassyBank';
+import { paintKite, paintKiteString } from '../subjects/kite';
+import { KITE_FLYER_HAND, paintKiteFlyer } from '../subjects/kiteFlyer';
+import { paintReflection } from '../subjects/reflection';
+import { paintRiversideVillage } from '../subjects/riversideVillage';
+import { paintSkiff, paintSkiffAwning } from '../subjects/skiff';
+import { ORIOLE_PLUMAGE, paintSongbird } from '../subjects/songbird';
+import { paintSwallow } from '../subjects/swallow';
+import { paintWeepingWillow } from '../subjects/weepingWillow';
+import { paintWillowFrond } from '../subjects/willowFrond';
+
+const RIVER_BLUE = mixPigments(INDIGO, MALACHITE, 0.35);
+/** Each frond as x and length; only those beside the verse hang below y 405. */
+const HANGING_FRONDS = [
+  [0, 1150],
+  [20, 620],
+  [90, 400],
+  [150, 420],
+  [205, 310],
+  [275, 230],
+  [360, 180],
+  [460, 130],
+];
+
+/** Thins the fronds behind the status bar and the verse. */
+function getFrondVisibility(x: number, y: number): number {
+  const statusBarWeight = smoothstep(300, 160, y);
+  const verseWeight = smoothstep(50, 94, x) * smoothstep(330, 405, y);
+  return (1 - 0.85 * statusBarWeight) * (1 - 0.86 * verseWeight);
+}
+
+function paintSky(sheet: Sheet): void {
+  paintGradedWash(sheet, -20, 820, RIVER_BLUE, 0.11);
+  paintDot(sheet, 660, 1680, 420, {
+    aspect: 0.5,
+    pigment: GAMBOGE,
+    density: 0.13,
+    bleed: 80,
+    softness: 1,
+  });
+  for (const [x, length] of HANGING_FRONDS) {
+    const density = sheet.random(0.5, 0.8);
+    paintWillowFrond(sheet, {
+      x,
+      y: -50,
+      length,
+      sway: 16 + x * 0.1,
+      density,
+      mask: getFrondVisibility,
+    });
+  }
+  paintSwallow(transformSheet(sheet, { x: 345, y: 300, scale: 0.62, rotation: -0.3, seed: 1 }));
+}
+
+function paintHillsAndEgrets(sheet: Sheet): void {
+  paintFarRidge(
+    sheet,
+    '600,1640 760,1470 850,1440 960,1250 1040,1280 1130,1170 1260,1300',
+    1620,
+    0.1,
+    RIVER_BLUE,
+  );
+  paintFarRidge(
+    sheet,
+    '420,1960 560,1880 680,1870 800,1760 900,1620 990,1630 1090,1560 1260,1640',
+    1990,
+    0.165,
+    RIVER_BLUE,
+  );
+  for (const [x, y, scale] of [
+    [872, 1712, 0.8],
+    [948, 1684, 0.72],
+    [1020, 1656, 0.64],
+    [1086, 1622, 0.56],
+  ]) {
+    paintDistantEgret(transformSheet(sheet, { x, y, scale, rotation: -0.3 }));
+  }
+}
+
+function paintWillowWithOrioles(sheet: Sheet): void {
+  paintWeepingWillow(transformSheet(sheet, { x: 56, y: 2130, scale: 1.22, seed: 4 }), 24);
+  paintBranches(sheet, [['82,1900 140,1836 220,1812 330,1806 420,1830', 17]], { density: 0.9 });
+  const leftBird = transformSheet(sheet, { x: 214, y: 1808, scale: 0.46, rotation: -0.3 });
+  const rightBird = transformSheet(sheet, {
+    x: 330,
+    y: 1803,
+    scale: 0.42,
+    rotation: 0.3,
+    isMirrored: true,
+  });
+  for (const bird of [leftBird, rightBird]) paintSongbird(bird, ORIOLE_PLUMAGE, 'singing');
+}
+
+function paintMooredBoat(sheet: Sheet): void {
+  paintReflection(sheet, 920, 2180, 340, 80, mixPigments(RIVER_BLUE, INK, 0.3), 0.3);
+  paintSkiff(transformSheet(sheet, { x: 920, y: 2174, scale: 0.95 }), paintSkiffAwning);
+  paintStroke(sheet, '740,2172 830,2181 920,2185 1020,2181 1110,2172', {
+    width: 18,
+    pigment: RIVER_BLUE,
+    density: 0.4,
+    opacity: 1,
+    side: -0.4,
+    pressure: LEAF_PRESSURE,
+    roughness: 3,
+  });
+  paintStroke(sheet, '596,2204 600,2124', {
+    ...BARK,
+    width: 17,
+    pressure: 1,
+    dryness: 0.15,
+    isFlat: true,
+    opacity: 1,
+  });
+  for (const rope of [
+    '590,2142 620,2148 680,2152 732,2112',
+    '588,2134 610,2139',
+    '588,2150 609,2154',
+  ]) {
+    paintStroke(sheet, rope, {
+      width: 4,
+      pigment: mixPigments(OCHRE, INK, 0.2),
+      density: 1.1,
+      opacity: 1,
+      pressure: 1,
+      roughness: 0.6,
+    });
+  }
+}
+
+function paintRiver(sheet: Sheet): void {
+  const { random } = sheet;
+  paintGradedWash(sheet, 2560, 1640, RIVER_BLUE, 0.3);
+  for (let count = 0; count < 16; count++) {
+    const ripple = transformSheet(sheet, { x: random(480, 1080), y: random(2000, 2500) });
+    paintStroke(ripple, `0,0 70,-3 ${random(140, 260)},1`, {
+      width: random(3, 14),
+      pigment: RIVER_BLUE,
+      density: 0.18,
+      pressure: LEAF_PRESSURE,
+      dryness: 0.35,
+    });
+  }
+}
+
+function paintGirlWithKite(sheet: Sheet): void {
+  const girl = transformSheet(sheet, { x: 410, y: 2192, scale: 1.05 });
+  const kite = transformSheet(sheet, { x: 715, y: 1760, scale: 0.34, rotation: -0.35 });
+  paintDot(girl, 0, 2, 80, {
+    aspect: 0.13,
+    pigment: MALACHITE,
+    density: 0.3,
+    bleed: 5,
+    softness: 1,
+  });
+  paintKiteString(sheet, [
+    girl.transformPoint(KITE_FLYER_HAND),
+    [635, 1880],
+    kite.transformPoint([0, 0]),
+  ]);
+  paintKite(kite);
+  paintKiteFlyer(girl);
+}
+
+function paintWillowBank(sheet: Sheet): void {
+  paintSky(sheet);
+  paintRiver(transformSheet(sheet, { seed: 1 }));
+  paintHillsAndEgrets(transformSheet(sheet, { seed: 2 }));
+  paintRiversideVillage(transformSheet(sheet, { seed: 2 }));
+  paintGrassyBank(transformSheet(sheet, { seed: 3 }));
+  paintWillowWithOrioles(transformSheet(sheet, { seed: 4 }));
+  paintMooredBoat(transformSheet(sheet, { seed: 5 }));
+  paintGirlWithKite(transformSheet(sheet, { seed: 6 }));
+}
+
+export const artwork = defineBackdrop({ paint: paintWillowBank });

@@ -1,0 +1,200 @@
+import { defineBackdrop } from '../engine/backdrop';
+import { paintDot, paintStroke } from '../engine/brush';
+import {
+  BLUE_INK,
+  GAMBOGE,
+  INDIGO,
+  INK,
+  MALACHITE,
+  OCHRE,
+  ORANGE,
+  ROUGE,
+  SAP_GREEN,
+  VERMILION,
+  mixPigments,
+} from '../engine/pigments';
+import { transformSheet, type Sheet } from '../engine/sheet';
+import { parsePoints } from '../engine/spline';
+import { paintAutumnGrove } from '../subjects/autumnGrove';
+import { paintBambooStand } from '../subjects/bambooStand';
+import { paintBranches } from '../subjects/bark';
+import { paintCottage } from '../subjects/cottage';
+import { paintDeer } from '../subjects/deer';
+import { paintFarRidge } from '../subjects/farRidge';
+import { paintGradedWash } from '../subjects/gradedWash';
+import { paintGrassBank } from '../subjects/grassBank';
+import { paintMaple } from '../subjects/maple';
+import { paintMapleLeaf } from '../subjects/mapleLeaf';
+import { paintMistBank } from '../subjects/mistBank';
+import { paintMountain, type MountainPalette } from '../subjects/mountain';
+import { paintStoneSteps } from '../subjects/stoneSteps';
+
+const AMBER = mixPigments(GAMBOGE, OCHRE, 0.55);
+const DUSK_VIOLET = mixPigments(mixPigments(INDIGO, INK, 0.3), ROUGE, 0.22);
+const SLOPE: MountainPalette = {
+  base: AMBER,
+  slope: mixPigments(AMBER, MALACHITE, 0.3),
+  summit: BLUE_INK,
+};
+const MOSSY_ROCK: MountainPalette = {
+  base: OCHRE,
+  slope: mixPigments(SAP_GREEN, INK, 0.12),
+  summit: mixPigments(SAP_GREEN, GAMBOGE, 0.25),
+};
+
+const STONE_PATH = '420,1758 440,1810 350,1890 340,1980 430,2110 490,2280 560,2560';
+/** x, y, scale and density. */
+const FALLING_LEAVES = [
+  [1126, 700, 0.8, 0.3],
+  [1120, 1010, 0.7, 0.2],
+  [584, 1962, 0.5, 0.9],
+  [420, 2150, 0.5, 0.9],
+  [560, 2330, 0.6, 0.9],
+];
+const BOUGH_LEAVES = '1110,250 1060,300 1146,340 960,320 884,276 1134,480';
+
+function paintDistance(sheet: Sheet): void {
+  paintFarRidge(
+    sheet,
+    '560,1560 720,1350 800,1330 900,1170 970,1150 1060,1290 1260,1400',
+    1580,
+    0.085,
+    DUSK_VIOLET,
+  );
+  paintFarRidge(
+    sheet,
+    '60,1760 230,1560 320,1520 410,1410 460,1384 530,1440 590,1446 670,1540 860,1740',
+    1780,
+    0.11,
+    DUSK_VIOLET,
+  );
+  paintAutumnGrove(sheet, '1150,2130 1070,2160 900,2170', 1.5, 0.4);
+  paintMountain(
+    sheet,
+    '-60,1930 120,1840 260,1776 400,1750 500,1800 570,1910 700,2060',
+    2100,
+    0.42,
+    SLOPE,
+  );
+  paintAutumnGrove(sheet, '322,1770 480,1776', 0.5, 0.9);
+  paintCottage(transformSheet(sheet, { x: 400, y: 1756, scale: 0.34 }), 170, 105);
+  paintMistBank(sheet, { x: 540, y: 1780, radiusX: 120, radiusY: 30 });
+  paintMistBank(sheet, { x: 230, y: 1800, radiusX: 190, radiusY: 44 });
+  paintMistBank(sheet, { x: 50, y: 1910, radiusX: 190, radiusY: 140 });
+}
+
+function paintPath(sheet: Sheet): void {
+  paintStroke(sheet, STONE_PATH, {
+    width: 620,
+    pigment: mixPigments(MOSSY_ROCK.slope, OCHRE, 0.3),
+    density: 0.32,
+    pressure: [0.1, 0.3, 0.65, 1],
+    bleed: 24,
+    softness: 0.9,
+    roughness: 14,
+    mottle: 0.7,
+    streak: 0,
+    granulation: 0.03,
+  });
+  paintAutumnGrove(sheet, '290,1880 240,1910 190,1960 260,1975', 0.7, 0.95);
+  paintStoneSteps(sheet, STONE_PATH, 0.2, 1.75);
+  paintAutumnGrove(sheet, '470,1960 510,2030 170,2130 250,2170', 0.9, 0.95);
+}
+
+function paintRocks(sheet: Sheet): void {
+  paintMountain(
+    sheet,
+    '-90,2180 30,2120 130,2136 200,2196 270,2226 360,2380',
+    2420,
+    0.9,
+    MOSSY_ROCK,
+  );
+  paintMountain(
+    sheet,
+    '540,2400 610,2280 670,2200 760,2180 900,2184 1020,2160 1130,2130 1260,2180',
+    2440,
+    0.9,
+    MOSSY_ROCK,
+  );
+  for (const [x, y] of parsePoints('20,2440 150,2510 930,2500 1130,2440')) {
+    paintDot(sheet, x, y, 220, {
+      aspect: 0.55,
+      pigment: mixPigments(MOSSY_ROCK.slope, AMBER, 0.4),
+      density: 0.5,
+      opacity: 0.95,
+      bleed: 30,
+      softness: 1,
+      mottle: 0.6,
+      granulation: 0.03,
+    });
+  }
+  paintGrassBank(sheet, '-20,2520 200,2550', 124, 0.7);
+  paintGrassBank(sheet, '1000,2550 1190,2510', 131, 0.7);
+}
+
+function paintLateLight(sheet: Sheet): void {
+  for (const ray of ['540,1880 700,2200', '680,1880 860,2200']) {
+    paintStroke(sheet, ray, {
+      width: 84,
+      pigment: GAMBOGE,
+      density: 0.16,
+      pressure: [0.4, 1],
+      load: [0, 1],
+      opacity: 0.35,
+      bleed: 10,
+      softness: 1,
+      granulation: 0.03,
+    });
+  }
+  paintDot(sheet, 790, 2208, 140, {
+    aspect: 0.2,
+    pigment: mixPigments(GAMBOGE, SAP_GREEN, 0.45),
+    density: 0.5,
+    opacity: 0.7,
+    bleed: 12,
+    softness: 1,
+    granulation: 0.04,
+  });
+}
+
+function paintFallingLeaves(sheet: Sheet): void {
+  for (const [x, y, scale, density] of FALLING_LEAVES) {
+    const leaf = transformSheet(sheet, { x, y, scale, rotation: sheet.random(0, 2 * Math.PI) });
+    paintMapleLeaf(leaf, mixPigments(VERMILION, ORANGE, sheet.random(0, 0.8)), density);
+  }
+}
+
+function paintOverhangingBough(sheet: Sheet): void {
+  const { random } = sheet;
+  paintBranches(sheet, [
+    ['1200,190 1090,236 980,250 884,274', 16],
+    ['1180,220 1146,350 1136,476', 8],
+    ['1090,236 1060,296', 5],
+    ['1010,248 962,316', 5],
+  ]);
+  for (const [x, y] of parsePoints(BOUGH_LEAVES)) {
+    const leaf = transformSheet(sheet, {
+      x,
+      y,
+      scale: random(0.9, 1.15),
+      rotation: random(3, 4.4),
+    });
+    paintMapleLeaf(leaf, mixPigments(VERMILION, ORANGE, random(0, 0.9)), random(0.6, 0.95));
+  }
+}
+
+function paintAutumnWoods(sheet: Sheet): void {
+  paintGradedWash(sheet, -20, 800, OCHRE, 0.13);
+  paintGradedWash(sheet, 2560, 1600, AMBER, 0.16);
+  paintDistance(transformSheet(sheet, { seed: 1 }));
+  paintPath(transformSheet(sheet, { seed: 3 }));
+  paintMaple(transformSheet(sheet, { seed: 4 }));
+  paintBambooStand(transformSheet(sheet, { seed: 5 }));
+  paintRocks(transformSheet(sheet, { seed: 6 }));
+  paintLateLight(transformSheet(sheet, { seed: 2 }));
+  paintDeer(transformSheet(sheet, { x: 766, y: 2196, scale: 1.04, seed: 7 }));
+  paintFallingLeaves(transformSheet(sheet, { seed: 8 }));
+  paintOverhangingBough(transformSheet(sheet, { seed: 9 }));
+}
+
+export const artwork = defineBackdrop({ paint: paintAutumnWoods });

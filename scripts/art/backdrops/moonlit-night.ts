@@ -1,0 +1,151 @@
+import { defineBackdrop } from '../engine/backdrop';
+import { LEAF_PRESSURE, paintDot, paintStroke } from '../engine/brush';
+import { GAMBOGE, createPigment } from '../engine/pigments';
+import { transformSheet, type Sheet } from '../engine/sheet';
+import type { Mask } from '../engine/style';
+import { paintDistantBird } from '../subjects/distantBird';
+import { paintGradedWash } from '../subjects/gradedWash';
+import { paintLamplitHouse } from '../subjects/lamplitHouse';
+import { paintLowBank } from '../subjects/lowBank';
+import { paintStandingMoonGazer } from '../subjects/moonGazer';
+import { paintMoonlitCloud } from '../subjects/moonlitCloud';
+import { paintNightHill } from '../subjects/nightHill';
+import { paintFullMoon } from '../subjects/nightMoon';
+import {
+  paintNightMist,
+  paintNightSky,
+  paintScatteredStars,
+  paintStars,
+} from '../subjects/nightSky';
+import { paintLightReflection, paintNightRipples } from '../subjects/nightWater';
+import {
+  paintOsmanthusBough,
+  paintOsmanthusFlorets,
+  paintOsmanthusTree,
+} from '../subjects/osmanthusTree';
+import { paintShoreReeds } from '../subjects/shoreReeds';
+import { paintMoonlitRock } from '../subjects/shoreRock';
+
+const SKY_BLUE = createPigment(84, 120, 216);
+const MIDNIGHT_BLUE = createPigment(62, 90, 150);
+const HILL_BLUE = createPigment(66, 96, 146);
+const NIGHT_GREEN = createPigment(62, 106, 134);
+
+const CENTER_HILL = '140,2010 290,1940 370,1956 460,1974 560,1958 630,1964 800,2020';
+const RIGHT_HILL =
+  '560,2060 680,1990 780,1950 850,1880 920,1800 990,1730 1050,1740 1130,1690 1260,1720';
+const LEFT_HILL = '-90,1880 40,1870 140,1930 230,1950 320,2020 440,2070';
+const STAR_POSITIONS =
+  '680,1826 640,1776 770,1796 836,1806 634,1880 960,370 1110,520 1120,700 1130,900 640,360';
+const SCHOLAR_SHADOW = '680,2190 790,2200 920,2226';
+const NEAR_BANK =
+  '1260,2080 900,2090 720,2116 600,2150 548,2196 620,2250 700,2300 690,2370 800,2460 900,2580 1260,2580';
+const FAR_BANK = '-80,2080 110,2096 250,2126 320,2170 260,2226 150,2270 110,2330 -80,2400';
+const HIGH_CLOUDS = [
+  [1060, 1380, 2],
+  [130, 1540, 2.2],
+  [820, 1650, 1.7],
+];
+const ROCKS = [
+  [296, 2180, 0.6],
+  [226, 2232, 1],
+  [580, 2222, 0.7],
+  [100, 2350, 1.4],
+  [730, 2400, 1.1],
+  [850, 2536, 2],
+  [700, 2530, 0.9],
+];
+const REEDS = [
+  [1090, 2550, 1.3],
+  [0, 2400, 0.9],
+];
+
+function paintSky(sheet: Sheet): void {
+  paintNightSky(sheet, {
+    pigment: SKY_BLUE,
+    paleDensity: 0.28,
+    deepPigment: MIDNIGHT_BLUE,
+    deepDensity: 0.74,
+    deepStartY: 1640,
+    deepEndY: 1880,
+  });
+  paintScatteredStars(sheet, 48);
+  for (const [x, y, scale] of HIGH_CLOUDS) {
+    paintMoonlitCloud(transformSheet(sheet, { x, y, scale }), SKY_BLUE, 0.12);
+  }
+  paintGradedWash(sheet, -20, 520, MIDNIGHT_BLUE, 0.04);
+  paintStars(sheet, STAR_POSITIONS);
+  paintFullMoon(transformSheet(sheet, { x: 462, y: 1842, scale: 1.3 }));
+  paintDistantBird(
+    transformSheet(sheet, { x: 410, y: 1876, scale: 0.8, rotation: -0.35, seed: 3 }),
+  );
+  paintDistantBird(
+    transformSheet(sheet, { x: 512, y: 1796, scale: 0.6, rotation: -0.45, seed: 8 }),
+  );
+}
+
+function paintValley(sheet: Sheet): void {
+  paintNightHill(sheet, CENTER_HILL, 2080, 1.4, HILL_BLUE);
+  paintNightHill(sheet, RIGHT_HILL, 2130, 1.35, HILL_BLUE);
+  paintNightHill(sheet, LEFT_HILL, 2110, 1.4, HILL_BLUE);
+  paintNightMist(sheet, '-100,2070 300,2056 620,2062 1000,2050', 70, SKY_BLUE);
+  paintNightRipples(sheet, 2100, MIDNIGHT_BLUE);
+  paintLightReflection(transformSheet(sheet, { x: 440, y: 2096 }), 160, 400, GAMBOGE, 0.24);
+}
+
+function paintMoonlight(sheet: Sheet, mask: Mask): void {
+  paintDot(sheet, 840, 2184, 270, {
+    aspect: 0.26,
+    pigment: SKY_BLUE,
+    density: 0.04,
+    opacity: 0.93,
+    bleed: 22,
+    softness: 1,
+    jitter: 0.05,
+    mask,
+  });
+  for (const path of ['600,2166 860,2170 1200,2166', '1200,2222 940,2228 680,2222']) {
+    paintStroke(sheet, path, {
+      width: 50,
+      density: 0,
+      opacity: 0.5,
+      pressure: LEAF_PRESSURE,
+      dryness: 0.45,
+      bleed: 4,
+      softness: 0.6,
+      mask,
+    });
+  }
+  paintStroke(sheet, SCHOLAR_SHADOW, {
+    width: 32,
+    pigment: MIDNIGHT_BLUE,
+    density: 0.35,
+    pressure: LEAF_PRESSURE,
+    bleed: 5,
+    softness: 0.5,
+  });
+}
+
+function paintGarden(sheet: Sheet): void {
+  paintLowBank(sheet, FAR_BANK, NIGHT_GREEN, 0.85);
+  paintMoonlight(sheet, paintLowBank(sheet, NEAR_BANK, NIGHT_GREEN, 0.85));
+  for (const [x, y, scale] of ROCKS) paintMoonlitRock(transformSheet(sheet, { x, y, scale }));
+  paintLamplitHouse(transformSheet(sheet, { x: 918, y: 2128, seed: 4 }));
+  paintOsmanthusTree(transformSheet(sheet, { x: 76, y: 2176, scale: 1.04, seed: 5 }));
+  paintMoonlitRock(transformSheet(sheet, { x: 60, y: 2190, scale: 0.8 }));
+  for (const [x, y, scale] of REEDS) {
+    paintShoreReeds(transformSheet(sheet, { x, y, scale }), NIGHT_GREEN, 1.6);
+  }
+  paintOsmanthusFlorets(sheet, '250,2010 196,2052 290,2084 226,2138 150,2160 176,2182 130,2070');
+  paintOsmanthusBough(transformSheet(sheet, { x: -14, y: 226, seed: 7 }));
+  paintOsmanthusFlorets(sheet, '60,640 30,760 66,930 38,1010 56,1240 34,1420 70,1620');
+  paintStandingMoonGazer(transformSheet(sheet, { x: 748, y: 2190, scale: 1.04, seed: 6 }));
+}
+
+export const artwork = defineBackdrop({
+  paint: (sheet) => {
+    paintSky(transformSheet(sheet, { seed: 1 }));
+    paintValley(transformSheet(sheet, { seed: 2 }));
+    paintGarden(transformSheet(sheet, { seed: 3 }));
+  },
+});

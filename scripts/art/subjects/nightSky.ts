@@ -3,7 +3,7 @@ import { smoothstep } from '../engine/math';
 import { sampleFractal } from '../engine/noise';
 import { GAMBOGE, type Pigment } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
-import { parsePoints, type Path } from '../engine/spline';
+import { parsePoints, type Path, type Point } from '../engine/spline';
 
 interface NightSky {
   pigment: Pigment;

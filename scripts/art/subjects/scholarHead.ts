@@ -18,7 +18,11 @@ const FACE = '-24,-20 -30,-4 -29,14 -18,29 2,31 20,20 28,0';
 const CAP =
   '-28,-14 -28,-14 -22,-32 -4,-39 0,-54 16,-58 28,-46 28,-28 33,-8 27,12 27,12 18,-2 10,-15 -8,-19';
 const CAP_RIBBONS = ['28,-18 46,-20 62,-12 82,-20', '28,-14 42,-2 52,12 70,12'];
-const MOUSTACHE = ['-16,14 -21,15.5 -25,15', '-12,14 -7,16 -2,15.5'];
+const MOUSTACHES = {
+  attentive: ['-16,14 -21,15.5 -25,15', '-12,14 -7,16 -2,15.5'],
+  pensive: ['-16,14 -21,16 -26,18', '-12,14 -6,16.5 0,19'],
+};
+const MOUTHS = { attentive: '-18,21 -14,23 -8,21', pensive: '-17,21.5 -14,22 -9,21.5' };
 const BEARD = '-12,30 -13,37 -11,46';
 
 function paintFeatures(sheet: Sheet, expression: ScholarExpression): void {
@@ -36,8 +40,8 @@ function paintFeatures(sheet: Sheet, expression: ScholarExpression): void {
     });
   }
   paintStroke(sheet, '-14,3 -17,9 -13,10', { ...FINE_LINE, width: 1.8, density: 0.8 });
-  for (const whisker of MOUSTACHE) paintStroke(sheet, whisker, FINE_LINE);
-  paintStroke(sheet, '-18,21 -14,23 -8,21', {
+  for (const whisker of MOUSTACHES[expression]) paintStroke(sheet, whisker, FINE_LINE);
+  paintStroke(sheet, MOUTHS[expression], {
     ...FINE_LINE,
     width: 2,
     pigment: VERMILION,

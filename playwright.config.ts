@@ -9,11 +9,12 @@ export default defineConfig({
   fullyParallel: true,
   reporter: 'list',
   use: {
+    actionTimeout: 15_000,
     viewport: { width: 390, height: 844 },
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
   },
   webServer: {
-    command: `expo serve dev --port ${port}`,
+    command: `expo serve dev/dist --port ${port}`,
     cwd: __dirname,
     port,
     reuseExistingServer: 'PREVIEW_PORT' in process.env,

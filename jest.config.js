@@ -1,0 +1,29 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+// A zone with daylight saving time, far from UTC, exposes code that confuses UTC and local dates.
+process.env.TZ = 'America/Los_Angeles';
+
+function createPlatformProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,test/acceptance}/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    // Jest cannot load the .mjs build that lucide-react-native exports for React Native.
+    moduleNameMapper: {
+      '^lucide-react-native/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/$1.js',
+    },
+    // uuid is ESM-only, so Babel must transform it.
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(uuid|'),
+    ),
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+    { displayName: 'node', testMatch: ['<rootDir>/{plugins,scripts,test/native}/**/*.test.ts'] },
+  ],
+};

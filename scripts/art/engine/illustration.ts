@@ -18,7 +18,7 @@ const OPAQUE_DENSITY = 0.06;
 /** WebP stores alpha losslessly, so fewer levels make a smaller file. */
 const ALPHA_STEP_COUNT = 8;
 const WEBP_QUALITY = 88;
-const PAGE_COLOR = '#F6F0E1';
+export const PAGE_COLOR = '#F6F0E1';
 const FULL_REGION: Region = { left: 0, top: 0, right: 1, bottom: 1 };
 const MIN_TEXT_CONTRAST = 4.5;
 
@@ -53,7 +53,8 @@ function quantizeAlpha(canvas: Canvas): void {
   context.putImageData(image, 0, 0);
 }
 
-async function checkTextContrast(bytes: Buffer, textColor: string): Promise<LimitCheck> {
+/** Checks `textColor` against the encoded image `bytes` composited on the page colour. */
+export async function checkTextContrast(bytes: Buffer, textColor: string): Promise<LimitCheck> {
   const canvas = await decodeImage(bytes);
   const context = canvas.getContext('2d');
   context.globalCompositeOperation = 'destination-over';

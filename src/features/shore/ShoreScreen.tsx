@@ -50,9 +50,11 @@ export function ShoreScreen({ navigation }: ScreenProps<'Shore'>): ReactElement 
             <TodayRow onTaskPress={openTask} />
           </>
         }
-        renderItem={({ item: poem }) => <VerseTile poem={poem} onPress={openPoem} />}
+        renderItem={({ item: poem, index }) => (
+          <VerseTile poem={poem} index={index} onPress={openPoem} />
+        )}
       />
-      <StatusBarScrim />
+      <StatusBarScrim scrollOffset={scrollOffset} />
       <ShoreActions
         onMistakesPress={() => navigation.navigate('Mistakes')}
         onPlayPress={() => navigation.navigate('PlayMenu')}

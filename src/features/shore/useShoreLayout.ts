@@ -1,11 +1,11 @@
 import { useResponsiveMetrics } from '../../theme/responsiveMetrics';
 
-export const TILE_GAP = 12;
+export const TILE_GAP = 8;
 
 const SIZES = {
   compact: { sceneHeight: 200, minTileWidth: 165, minTileHeight: 120 },
-  regular: { sceneHeight: 268, minTileWidth: 165, minTileHeight: 132 },
-  wide: { sceneHeight: 400, minTileWidth: 230, minTileHeight: 172 },
+  regular: { sceneHeight: 268, minTileWidth: 165, minTileHeight: 136 },
+  wide: { sceneHeight: 400, minTileWidth: 230, minTileHeight: 188 },
 };
 const MIN_COLUMN_COUNT = 2;
 

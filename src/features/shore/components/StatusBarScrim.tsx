@@ -1,22 +1,34 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 import { applyOpacity, themeColors } from '../../../theme/colors';
 import { useResponsiveMetrics } from '../../../theme/responsiveMetrics';
 
+const FADE_IN_SCROLL_RANGE = [0, 40];
+
+type Props = { scrollOffset: Animated.Value };
+
 /** Keeps the light status bar legible while tiles scroll under it. */
-export function StatusBarScrim(): ReactElement {
+export function StatusBarScrim({ scrollOffset }: Props): ReactElement {
   const { topInset } = useResponsiveMetrics();
+  const opacity = scrollOffset.interpolate({
+    inputRange: FADE_IN_SCROLL_RANGE,
+    outputRange: [0, 1],
+    extrapolate: 'clamp',
+  });
+
   return (
-    <LinearGradient
-      colors={[
-        themeColors.shore,
-        applyOpacity(themeColors.shore, 0.9),
-        applyOpacity(themeColors.shore, 0),
-      ]}
-      locations={[0, 0.6, 1]}
-      style={[styles.scrim, { height: topInset + 10 }]}
-    />
+    <Animated.View style={[styles.scrim, { opacity }]}>
+      <LinearGradient
+        colors={[
+          themeColors.shore,
+          applyOpacity(themeColors.shore, 0.9),
+          applyOpacity(themeColors.shore, 0),
+        ]}
+        locations={[0, 0.6, 1]}
+        style={{ height: topInset + 10 }}
+      />
+    </Animated.View>
   );
 }
 

@@ -1,0 +1,105 @@
+import { createSeededRandom } from '../../../../domain/random';
+import {
+  repeatMark,
+  traceBrushStroke,
+  tracePolygon,
+  traceTaperedStroke,
+} from '../../drawing/brushMarks';
+import { createDryLine, createFill, type PathLayer } from '../../drawing/pathLayer';
+import { getRandomNumber, offsetPoint } from '../../drawing/points';
+import { SCENE_HEIGHT } from '../sceneFrame';
+import { sceneColors } from '../scenePalette';
+import { createFlank } from './flank';
+import type { Peak } from './mountainRanges';
+import { traceGrassTuft, tracePlume, traceStemAndLeaves, type Reed } from './reedMarks';
+import { traceCreases, traceFace, traceMossDots, traceTextureStrokes } from './rockMarks';
+
+export type Bank = {
+  seed: number;
+  /** The direction from the window's edge to the open water: 1 for the left bank, else -1. */
+  direction: number;
+  /** The `x` of a rock is its distance from the window's edge. */
+  rocks: Peak[];
+  reedHeights: number[];
+};
+
+export const BANK_EXTENT = { top: 150, width: 140, height: 136 };
+
+const BASE_Y = SCENE_HEIGHT + 2;
+const REED_SPACING = 7;
+
+export const banks = {
+  left: {
+    seed: 3,
+    direction: 1,
+    rocks: [
+      { x: 8, height: 34, halfWidth: 52 },
+      { x: 56, height: 20, halfWidth: 32 },
+      { x: 96, height: 11, halfWidth: 22 },
+    ],
+    reedHeights: [78, 100, 62, 86, 50],
+  },
+  right: {
+    seed: 8,
+    direction: -1,
+    rocks: [
+      { x: 4, height: 28, halfWidth: 40 },
+      { x: 44, height: 13, halfWidth: 26 },
+    ],
+    reedHeights: [84, 52, 68],
+  },
+} satisfies Record<string, Bank>;
+
+export function drawBank(
+  { seed, direction, rocks, reedHeights }: Bank,
+  edgeX: number,
+): PathLayer[] {
+  const random = createSeededRandom(seed);
+  const flankPairs = rocks.map((rock) => {
+    const peak = { ...rock, x: edgeX + direction * rock.x };
+    return [
+      createFlank(peak, BASE_Y, -direction, random),
+      createFlank(peak, BASE_Y, direction, random),
+    ];
+  });
+  const flanks = flankPairs.flat();
+  const reeds = reedHeights.map((height, index): Reed => {
+    const root = { x: edgeX + direction * (2 + index * REED_SPACING), y: BASE_Y - 6 };
+    return {
+      root,
+      tip: offsetPoint(root, direction * getRandomNumber(6, 20, random), -height),
+      direction,
+    };
+  });
+
+  const reflection = repeatMark(5, (index) => {
+    const start = { x: edgeX - direction * 60, y: BASE_Y + index * 3 };
+    return traceTaperedStroke(
+      start,
+      offsetPoint(start, direction * (rocks[rocks.length - 1].x + 96 - index * 14), 0),
+      3,
+    );
+  });
+  const bodies = flankPairs.map(([outer, inner]) =>
+    tracePolygon([...outer.ridge].reverse().concat(inner.ridge)),
+  );
+  const litFaces = flankPairs.map(([, inner]) => traceFace(inner));
+  const texture = flanks.map((flank) => traceTextureStrokes(flank, 4, random));
+  const contours = flanks.map(
+    (flank) => traceBrushStroke(flank.ridge, 2.2, random) + traceCreases(flank, 1.8, random),
+  );
+  const grass = flankPairs.map(([, inner]) => traceGrassTuft(inner.ridge[5], random));
+  const stems = reeds.map((reed) => traceStemAndLeaves(reed, random));
+
+  return [
+    createFill(sceneColors.ink, reflection, 0.55),
+    createFill(sceneColors.bank, bodies.join('')),
+    createFill(sceneColors.moss, litFaces.join(''), 0.28),
+    createDryLine(sceneColors.mist, 0.5, texture.join(''), 0.35),
+    createFill(sceneColors.ink, contours.join('')),
+    createFill(sceneColors.moss, flanks.map((flank) => traceMossDots(flank, 1, random)).join('')),
+    createFill(sceneColors.ink, [...stems, ...grass].join(''), 0.92),
+    createFill(sceneColors.moonShade, reeds.map((reed) => tracePlume(reed, random)).join(''), 0.55),
+    createFill(sceneColors.reedPlume, reeds.map((reed) => tracePlume(reed, random)).join(''), 0.9),
+  ];
+}

@@ -1,0 +1,36 @@
+import { createSeededRandom, type RandomSource } from '../../../../domain/random';
+import { repeatMark, traceFibres, tracePolyline } from '../../drawing/brushMarks';
+import { createLine, type PathLayer } from '../../drawing/pathLayer';
+import { jitterPoint } from '../../drawing/points';
+import { sceneColors } from '../scenePalette';
+
+/** A square of `size` points that repeats across the window. */
+export type PaperPattern = { id: string; size: number; layers: PathLayer[] };
+
+const SEED = 29;
+// The sizes are coprime, so the two patterns never repeat together.
+const GRAIN_SIZE = 67;
+const FIBRE_SIZE = 230;
+
+function traceGrain(random: RandomSource): string {
+  return repeatMark(150, () => {
+    const start = { x: random() * GRAIN_SIZE, y: random() * GRAIN_SIZE };
+    return tracePolyline([start, jitterPoint(start, 1.4, random)]);
+  });
+}
+
+export function drawPaperPatterns(): PaperPattern[] {
+  const random = createSeededRandom(SEED);
+  const grainLayers = [
+    createLine(sceneColors.paperFibre, 0.9, traceGrain(random), 0.06),
+    createLine(sceneColors.ink, 1.1, traceGrain(random), 0.07),
+  ];
+  const fibreLayers = [
+    createLine(sceneColors.paperFibre, 0.45, traceFibres(60, FIBRE_SIZE, FIBRE_SIZE, random), 0.15),
+    createLine(sceneColors.ink, 0.45, traceFibres(30, FIBRE_SIZE, FIBRE_SIZE, random), 0.13),
+  ];
+  return [
+    { id: 'paper-grain', size: GRAIN_SIZE, layers: grainLayers },
+    { id: 'paper-fibres', size: FIBRE_SIZE, layers: fibreLayers },
+  ];
+}

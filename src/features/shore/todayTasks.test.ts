@@ -10,12 +10,18 @@ function createRecitation(dayOfMonth, checkResult = undefined) {
 }
 
 it('offers only the latest poem that is being learned', () => {
-  expect(getTodayTasks([createRecitation(3), createRecitation(5)], TODAY)).toEqual([{ poemId: 'poem-5', kind: 'learning' }]);
+  expect(getTodayTasks([createRecitation(3), createRecitation(5)], TODAY)).toEqual([
+    { poemId: 'poem-5', kind: 'learning' },
+  ]);
 });
 
 it('offers the three most overdue reviews', () => {
   const recitations = [8, 2, 6, 4].map((dayOfMonth) => createRecitation(dayOfMonth, PASSED_CHECK));
-  expect(getTodayTasks(recitations, TODAY).map(({ poemId }) => poemId)).toEqual(['poem-2', 'poem-4', 'poem-6']);
+  expect(getTodayTasks(recitations, TODAY).map(({ poemId }) => poemId)).toEqual([
+    'poem-2',
+    'poem-4',
+    'poem-6',
+  ]);
 });
 
 it('offers no review before its due date', () => {

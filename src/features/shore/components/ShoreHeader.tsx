@@ -9,12 +9,14 @@ import { borderRadii, touchTargetSizes } from '../../../theme/tokens';
 import { useResponsiveMetrics } from '../../../theme/responsiveMetrics';
 import { useShoreLayout } from '../useShoreLayout';
 
+const NAME_FONT_SIZES = { compact: 42, regular: 44, wide: 56 };
+
 type Props = { onSettingsPress(): void };
 
 /** The app's name and the settings button, over the part of the scene that no tile covers. */
 export function ShoreHeader({ onSettingsPress }: Props): ReactElement {
   const strings = useStrings();
-  const { topInset } = useResponsiveMetrics();
+  const { topInset, sizeClass } = useResponsiveMetrics();
   const { sceneHeight, gridInset } = useShoreLayout();
 
   return (
@@ -28,7 +30,7 @@ export function ShoreHeader({ onSettingsPress }: Props): ReactElement {
         <AppText
           allowFontScaling={false}
           color={themeColors.inverseText}
-          style={styles.chineseName}
+          style={{ fontSize: NAME_FONT_SIZES[sizeClass] }}
         >
           诗岸
         </AppText>
@@ -54,7 +56,6 @@ export function ShoreHeader({ onSettingsPress }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
-  chineseName: { fontSize: 42 },
   englishName: { letterSpacing: 2.5, marginLeft: 3 },
   settingsButton: {
     width: touchTargetSizes.minimum,

@@ -9,11 +9,15 @@ import { useStrings } from '../../../services/ServicesContext';
 import { useProgressStore } from '../../../state/stores';
 import { useToday } from '../../../state/useToday';
 import { themeColors } from '../../../theme/colors';
-import { touchTargetSizes } from '../../../theme/tokens';
+import { borderRadii, touchTargetSizes } from '../../../theme/tokens';
+import { sceneColors } from '../scene/scenePalette';
+import { getMotif } from '../tile/motifs/getMotif';
+import { TileMotif } from '../tile/TileMotif';
 import { getTodayTasks, type TodayTask } from '../todayTasks';
 import { useShoreLayout } from '../useShoreLayout';
 
 const TASK_ICONS = { learning: Sprout, review: Repeat };
+const MOTIF_WIDTH = 54;
 
 type Props = { onTaskPress(task: TodayTask): void };
 
@@ -26,9 +30,11 @@ export function TodayRow({ onTaskPress }: Props): ReactElement | null {
 
   return (
     <View>
-      <AppText role="heading" color={themeColors.inverseText} style={{ marginLeft: gridInset }}>
-        {shore.today}
-      </AppText>
+      <View style={[styles.heading, { marginLeft: gridInset }]}>
+        <AppText role="heading" variant="label" color={themeColors.inverseText}>
+          {shore.today}
+        </AppText>
+      </View>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -36,7 +42,8 @@ export function TodayRow({ onTaskPress }: Props): ReactElement | null {
       >
         {tasks.map((task) => {
           const Icon = TASK_ICONS[task.kind];
-          const title = getUniqueTitle(getPoem(task.poemId));
+          const poem = getPoem(task.poemId);
+          const title = getUniqueTitle(poem);
           return (
             <PressableCard
               key={task.poemId}
@@ -45,12 +52,15 @@ export function TodayRow({ onTaskPress }: Props): ReactElement | null {
               onPress={() => onTaskPress(task)}
               style={styles.task}
             >
-              <Icon size={24} color={themeColors.primary} />
+              <TileMotif motif={getMotif(poem.backdropId)} width={MOTIF_WIDTH} />
               <View>
                 <AppText variant="label">{title}</AppText>
-                <AppText variant="footnote" color={themeColors.mutedText}>
-                  {shore[task.kind]}
-                </AppText>
+                <View style={styles.kind}>
+                  <Icon size={17} color={themeColors.primary} />
+                  <AppText variant="footnote" color={themeColors.mutedText}>
+                    {shore[task.kind]}
+                  </AppText>
+                </View>
               </View>
             </PressableCard>
           );
@@ -61,13 +71,24 @@ export function TodayRow({ onTaskPress }: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  tasks: { gap: 10, paddingTop: 6, paddingBottom: 16 },
+  // The fill keeps the heading legible while it scrolls over the mist and the boat.
+  heading: {
+    alignSelf: 'flex-start',
+    paddingHorizontal: 4,
+    borderRadius: borderRadii.card,
+    backgroundColor: sceneColors.bank,
+    boxShadow: `0px 0px 12px 8px ${sceneColors.bank}`,
+  },
+  kind: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  tasks: { gap: 10, paddingTop: 6, paddingBottom: 12 },
   task: {
     minHeight: touchTargetSizes.primary,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: 12,
+    gap: 8,
+    paddingVertical: 5,
+    paddingLeft: 8,
+    paddingRight: 12,
     backgroundColor: themeColors.highlightFill,
   },
 });

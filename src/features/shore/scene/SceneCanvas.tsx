@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
-import { useSceneFrame, type Bounds } from './sceneFrame';
+import { useSceneFrame, type Bounds } from './useSceneFrame';
 
 type Props = { bounds: Bounds; children: ReactNode };
 

@@ -1,4 +1,4 @@
-import { themeColors } from '../../../theme/colors';
+import { applyOpacity, themeColors } from '../../../theme/colors';
 
 export const sceneColors = {
   ink: '#0A162B',
@@ -9,9 +9,9 @@ export const sceneColors = {
   cloud: '#B4C8DE',
   cloudShade: '#587BA8',
   lanternGlow: '#FFB65C',
-  farRange: '#6189B3',
-  middleRange: '#2F5A86',
-  nearRange: '#173A58',
+  farRange: '#6E95BD',
+  middleRange: '#376592',
+  nearRange: '#204C6A',
   bank: '#16324A',
   moss: '#4F8F8A',
   reedPlume: '#F1E5C4',
@@ -25,6 +25,15 @@ export const skyGradient = {
 } as const;
 
 export const waterGradient = {
-  colors: [sceneColors.mist, '#6C94B6', '#3A6592', '#244873', sceneColors.deepWater],
-  locations: [0, 0.13, 0.38, 0.62, 1],
+  colors: [sceneColors.mist, '#97B5CC', '#6C94B6', '#3A6592', '#244873', sceneColors.deepWater],
+  locations: [0, 0.05, 0.17, 0.4, 0.62, 1],
+} as const;
+
+export const horizonMistGradient = {
+  colors: [
+    applyOpacity(sceneColors.mist, 0),
+    applyOpacity(sceneColors.mist, 0.3),
+    sceneColors.mist,
+  ],
+  locations: [0, 0.5, 0.97],
 } as const;

@@ -8,10 +8,10 @@ export const SLIP_SIZE = { width: 172, height: 144 };
 /** SVG path data for each part of a slip. */
 type SlipGeometry = { sheet: string; border: string; bristles: string; fibres: string };
 
-const VARIANT_COUNT = 5;
+const VARIANT_COUNT = 3;
 /** The displacement at each subdivision of an edge. */
-const DECKLE_AMPLITUDES = [0.9, 0.9, 0.8, 0.8, 0.6];
-const BORDER_AMPLITUDES = [0.7, 0.5, 0.4];
+const DECKLE_AMPLITUDES = [0.6, 0.5, 0.45, 0.55, 0.7];
+const BORDER_AMPLITUDES = [0.4, 0.4, 0.3];
 
 const geometryCache = new Map<number, SlipGeometry>();
 
@@ -40,10 +40,10 @@ function createSlipGeometry(seed: number): SlipGeometry {
 
   return {
     sheet: tracePolygon(outline),
-    border: createEdges(4, BORDER_AMPLITUDES, random)
-      .map((edge) => traceBrushStroke(edge, 3.6, random))
+    border: createEdges(3.6, BORDER_AMPLITUDES, random)
+      .map((edge) => traceBrushStroke(edge, 2.8, random))
       .join(''),
-    bristles: createEdges(6.5, BORDER_AMPLITUDES, random)
+    bristles: createEdges(5.8, BORDER_AMPLITUDES, random)
       .map((edge) => tracePolyline(edge.slice(0, 4 + Math.floor(random() * 5))))
       .join(''),
     fibres: traceFibres(22, SLIP_SIZE.width, SLIP_SIZE.height, random),

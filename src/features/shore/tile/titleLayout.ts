@@ -14,6 +14,8 @@ const LETTER_WIDTHS: Partial<Record<string, number>> = {
   m: 0.82,
 };
 const DEFAULT_LETTER_WIDTH = 0.59;
+/** Relative to the character size. It includes the part of the glyph that overhangs its cell. */
+const BRACKET_WIDTH_RATIO = 0.45;
 const SYLLABLE_PADDING = 3;
 
 type TitleLayout = { rows: PhraseCell[][]; size: number };
@@ -28,10 +30,10 @@ function estimateSyllableWidth(syllable: string, pinyinSize: number): number {
 }
 
 function estimateRowWidth(row: PhraseCell[], size: number): number {
-  const { cellWidth, pinyinSize, punctuationWidth } = getCellMetrics(size);
+  const { cellWidth, pinyinSize } = getCellMetrics(size);
   return row.reduce((sum, { prefix, syllable, suffix }) => {
     const columnWidth = Math.max(cellWidth, estimateSyllableWidth(syllable, pinyinSize));
-    return sum + columnWidth + (prefix.length + suffix.length) * punctuationWidth;
+    return sum + columnWidth + (prefix.length + suffix.length) * size * BRACKET_WIDTH_RATIO;
   }, 0);
 }
 

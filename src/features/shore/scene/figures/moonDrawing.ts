@@ -1,6 +1,6 @@
 import { traceEllipse } from '../../drawing/brushMarks';
-import { createDryLine, createFill, createLine } from '../../drawing/pathLayer';
-import { MOON } from '../sceneFrame';
+import { createFill, createLine } from '../../drawing/pathLayer';
+import { MOON } from '../sceneCoordinates';
 import { sceneColors } from '../scenePalette';
 
 const DISC = traceEllipse(MOON.x, MOON.y, MOON.radius);
@@ -19,11 +19,11 @@ const CLOUD_CURLS =
 
 /** The full moon with its rabbit, and the clouds that cross it. In scene units. */
 export const moonDrawing = [
-  createDryLine(sceneColors.moon, 1.6, RIM, 0.4),
+  createLine(sceneColors.moon, 2.4, RIM, 0.22),
   createFill(sceneColors.moon, DISC),
   createFill(sceneColors.moonShade, SHADED_LIMB, 0.26),
   createFill(sceneColors.moonShade, RABBIT, 0.42),
-  createFill(sceneColors.cloud, CLOUDS, 0.92),
+  createFill(sceneColors.cloud, CLOUDS, 0.97),
   createFill(sceneColors.cloudShade, CLOUD_SHADOWS, 0.5),
   createLine(sceneColors.cloudShade, 0.8, CLOUD_CURLS, 0.85),
 ];

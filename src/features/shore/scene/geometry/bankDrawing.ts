@@ -7,7 +7,7 @@ import {
 } from '../../drawing/brushMarks';
 import { createDryLine, createFill, type PathLayer } from '../../drawing/pathLayer';
 import { getRandomNumber, offsetPoint } from '../../drawing/points';
-import { SCENE_HEIGHT } from '../sceneFrame';
+import { SCENE_HEIGHT } from '../sceneCoordinates';
 import { sceneColors } from '../scenePalette';
 import { createFlank } from './flank';
 import type { Peak } from './mountainRanges';
@@ -23,9 +23,9 @@ export type Bank = {
   reedHeights: number[];
 };
 
-export const BANK_EXTENT = { top: 150, width: 140, height: 136 };
+export const BANK_EXTENT = { top: 146, width: 140, height: 136 };
 
-const BASE_Y = SCENE_HEIGHT + 2;
+const BASE_Y = SCENE_HEIGHT - 3;
 const REED_SPACING = 7;
 
 export const banks = {
@@ -81,12 +81,12 @@ export function drawBank(
     );
   });
   const bodies = flankPairs.map(([outer, inner]) =>
-    tracePolygon([...outer.ridge].reverse().concat(inner.ridge)),
+    tracePolygon([...outer.outline].reverse().concat(inner.outline)),
   );
   const litFaces = flankPairs.map(([, inner]) => traceFace(inner));
   const texture = flanks.map((flank) => traceTextureStrokes(flank, 4, random));
   const contours = flanks.map(
-    (flank) => traceBrushStroke(flank.ridge, 2.2, random) + traceCreases(flank, 1.8, random),
+    (flank) => traceBrushStroke(flank.outline, 1.5, random) + traceCreases(flank, 1.2, random),
   );
   const grass = flankPairs.map(([, inner]) => traceGrassTuft(inner.ridge[5], random));
   const stems = reeds.map((reed) => traceStemAndLeaves(reed, random));

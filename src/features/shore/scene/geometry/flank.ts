@@ -8,11 +8,14 @@ export type Flank = {
   direction: number;
   /** The skyline, from the summit to the base. */
   ridge: Point[];
+  /** `ridge` at twice the resolution. */
+  outline: Point[];
   /** Folds in the rock, each from a point of `ridge` down into the mountain. */
   creases: Point[][];
 };
 
 const STEP_COUNT = 7;
+const MAX_ROUGHNESS = 1.9;
 
 /** Returns corners that alternate between ledges and cliffs, scaled to `width` and `height`. */
 function createCorners(
@@ -24,7 +27,7 @@ function createCorners(
   const offsets = [{ x: 0, y: 0 }];
   for (let index = 0; index < STEP_COUNT; index++) {
     const isLedge = index % 2 === 0;
-    const run = getRandomNumber(0.6, 1.4, random) * (isLedge ? 1 : 0.7) * (1 + index * 0.12);
+    const run = getRandomNumber(0.6, 1.4, random) * (isLedge ? 1 : 0.7) * (1 + index * 0.04);
     const drop = getRandomNumber(0.5, 1.5, random) * (isLedge ? 0.3 : 1);
     offsets.push(offsetPoint(offsets[index], run, drop));
   }
@@ -55,5 +58,9 @@ export function createFlank(
     const length = (baseY - corner.y) * getRandomNumber(0.5, 0.85, random);
     return createCrease(corner, length, -direction * getRandomNumber(0.05, 0.4, random), random);
   });
-  return { direction, ridge: roughenPolyline(corners, 1.6, random), creases };
+  const roughness = Math.min(MAX_ROUGHNESS, peak.height / 20);
+  const ridge = roughenPolyline(corners, roughness, random);
+  // Raising the point next to the summit rounds the top.
+  ridge[1].y = summit.y + (ridge[2].y - summit.y) * getRandomNumber(0.1, 0.45, random);
+  return { direction, ridge, outline: roughenPolyline(ridge, roughness / 2, random), creases };
 }

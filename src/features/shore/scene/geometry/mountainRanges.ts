@@ -1,31 +1,45 @@
-import { HORIZON_Y } from '../sceneFrame';
+import type { Point } from '../../drawing/points';
+import { HORIZON_Y } from '../sceneCoordinates';
 import { sceneColors } from '../scenePalette';
 
-export type Peak = { x: number; height: number; halfWidth: number };
+export type Peak = { x: number; height: number; halfWidth: number; hasPagoda?: boolean };
 
 export type MountainRange = {
   seed: number;
   color: string;
+  highlightColor: string;
   baseY: number;
   /** Scales the opacity of every ink mark, from 0 to 1: distant ranges are fainter. */
   inkOpacity: number;
-  /** Pines on each flank of a peak. */
-  pineCount: number;
+  /** Texture marks of each kind on each flank of a peak. */
+  markCount: number;
+  /** The limit for each flank of a peak. */
+  maxPineCount: number;
   peaks: Peak[];
+  /** The centres of the mist that lies in front of the range. */
+  mistPatches: Point[];
 };
 
 /** The peaks repeat at this interval in a window that is wider than the composition. */
 const REPEAT_WIDTH = 580;
+/** Repeated peaks are lower, which keeps them clear of the title. */
+const REPEAT_HEIGHT_RATIO = 0.68;
 
 export const mountainRanges = {
   far: {
     seed: 11,
     color: sceneColors.farRange,
     baseY: HORIZON_Y,
-    inkOpacity: 0.26,
-    pineCount: 0,
+    highlightColor: sceneColors.cloud,
+    inkOpacity: 0.2,
+    markCount: 3,
+    mistPatches: [
+      { x: -40, y: 132 },
+      { x: 112, y: 134 },
+    ],
+    maxPineCount: 0,
     peaks: [
-      { x: -262, height: 104, halfWidth: 60 },
+      { x: -262, height: 82, halfWidth: 60 },
       { x: -118, height: 72, halfWidth: 52 },
       { x: -52, height: 104, halfWidth: 56 },
       { x: -4, height: 60, halfWidth: 44 },
@@ -38,8 +52,14 @@ export const mountainRanges = {
     seed: 23,
     color: sceneColors.middleRange,
     baseY: HORIZON_Y,
-    inkOpacity: 0.66,
-    pineCount: 0,
+    highlightColor: sceneColors.mist,
+    inkOpacity: 0.62,
+    markCount: 7,
+    mistPatches: [
+      { x: -160, y: 146 },
+      { x: 186, y: 126 },
+    ],
+    maxPineCount: 0,
     peaks: [
       { x: -222, height: 66, halfWidth: 50 },
       { x: -160, height: 84, halfWidth: 54 },
@@ -54,17 +74,24 @@ export const mountainRanges = {
     seed: 37,
     color: sceneColors.nearRange,
     baseY: HORIZON_Y + 18,
+    highlightColor: sceneColors.moss,
     inkOpacity: 1,
-    pineCount: 2,
+    markCount: 6,
+    mistPatches: [],
+    maxPineCount: 2,
     peaks: [
       { x: -268, height: 52, halfWidth: 60 },
       { x: -198, height: 66, halfWidth: 56 },
       { x: -124, height: 38, halfWidth: 52 },
-      { x: 140, height: 44, halfWidth: 52 },
+      { x: 136, height: 44, halfWidth: 52, hasPagoda: true },
       { x: 218, height: 68, halfWidth: 62 },
     ],
   },
 } satisfies Record<string, MountainRange>;
+
+function repeatPeak({ x, height, halfWidth }: Peak, offset: number): Peak {
+  return { x: x + offset, height: height * REPEAT_HEIGHT_RATIO, halfWidth };
+}
 
 /** Returns the peaks of `range` that reach within `halfWidth` of the centre of the scene. */
 export function getVisiblePeaks({ peaks }: MountainRange, halfWidth: number): Peak[] {
@@ -74,7 +101,7 @@ export function getVisiblePeaks({ peaks }: MountainRange, halfWidth: number): Pe
     (_, index) => (index - repeatCount) * REPEAT_WIDTH,
   );
   return offsets
-    .flatMap((offset) => peaks.map((peak) => ({ ...peak, x: peak.x + offset })))
+    .flatMap((offset) => (offset === 0 ? peaks : peaks.map((peak) => repeatPeak(peak, offset))))
     .filter((peak) => Math.abs(peak.x) - peak.halfWidth < halfWidth);
 }
 

@@ -9,21 +9,21 @@ export type PaperPattern = { id: string; size: number; layers: PathLayer[] };
 
 const SEED = 29;
 // The sizes are coprime, so the two patterns never repeat together.
-const GRAIN_SIZE = 67;
+const GRAIN_SIZE = 47;
 const FIBRE_SIZE = 230;
 
 function traceGrain(random: RandomSource): string {
   return repeatMark(150, () => {
     const start = { x: random() * GRAIN_SIZE, y: random() * GRAIN_SIZE };
-    return tracePolyline([start, jitterPoint(start, 1.4, random)]);
+    return tracePolyline([start, jitterPoint(start, 1, random)]);
   });
 }
 
 export function drawPaperPatterns(): PaperPattern[] {
   const random = createSeededRandom(SEED);
   const grainLayers = [
-    createLine(sceneColors.paperFibre, 0.9, traceGrain(random), 0.06),
-    createLine(sceneColors.ink, 1.1, traceGrain(random), 0.07),
+    createLine(sceneColors.paperFibre, 0.7, traceGrain(random), 0.07),
+    createLine(sceneColors.ink, 0.7, traceGrain(random), 0.05),
   ];
   const fibreLayers = [
     createLine(sceneColors.paperFibre, 0.45, traceFibres(60, FIBRE_SIZE, FIBRE_SIZE, random), 0.15),

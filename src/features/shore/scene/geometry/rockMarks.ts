@@ -18,14 +18,16 @@ import {
 import type { Flank } from './flank';
 
 const PINE_TIER_COUNT = 4;
+/** Points of a ridge that lie on its ledges. */
+const PINE_RIDGE_INDICES = [6, 9];
 
 function selectUpperPoint(ridge: Point[], random: RandomSource): Point {
-  return ridge[Math.floor(random() * ridge.length * 0.75)];
+  return ridge[Math.floor(random() * ridge.length * 0.58)];
 }
 
 /** The face between the ridge and the crease that descends from the summit. */
-export function traceFace({ ridge, creases }: Flank): string {
-  return tracePolygon([...ridge].reverse().concat(creases[0]));
+export function traceFace({ outline, creases }: Flank): string {
+  return tracePolygon([...outline].reverse().concat(creases[0]));
 }
 
 export function traceCreases({ creases }: Flank, width: number, random: RandomSource): string {
@@ -45,6 +47,25 @@ export function traceTextureStrokes({ ridge }: Flank, count: number, random: Ran
   });
 }
 
+/** Short, broad dabs of the side of the brush, which mottle a face. */
+export function traceDabs(
+  { ridge, direction }: Flank,
+  count: number,
+  random: RandomSource,
+): string {
+  const height = ridge[ridge.length - 1].y - ridge[0].y;
+  return repeatMark(count, () => {
+    const start = offsetPoint(
+      selectUpperPoint(ridge, random),
+      -direction * getRandomNumber(1.5, 7, random),
+      getRandomNumber(2, height * 0.3, random),
+    );
+    const length = height * getRandomNumber(0.12, 0.34, random);
+    const end = offsetPoint(start, direction * length * 0.2, length);
+    return traceTaperedStroke(start, end, getRandomNumber(1.5, 4, random), direction * 2);
+  });
+}
+
 export function traceMossDots(
   { ridge }: Flank,
   clusterCount: number,
@@ -60,9 +81,9 @@ export function traceMossDots(
   });
 }
 
-export function tracePine({ ridge }: Flank, random: RandomSource): string {
-  const root = offsetPoint(selectUpperPoint(ridge, random), 0, 2);
-  const tip = offsetPoint(root, getJitter(1.5, random), -getRandomNumber(10, 15, random));
+export function tracePine({ ridge }: Flank, pineIndex: number, random: RandomSource): string {
+  const root = offsetPoint(ridge[PINE_RIDGE_INDICES[pineIndex]], 0, 2);
+  const tip = offsetPoint(root, getJitter(1.5, random), -getRandomNumber(9, 17, random));
   const tiers = repeatMark(PINE_TIER_COUNT, (index) => {
     const centre = interpolatePoint(tip, root, 0.2 + index * 0.17);
     const radius = 1.8 + index * 0.9 + random();

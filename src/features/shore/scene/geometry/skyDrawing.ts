@@ -6,7 +6,9 @@ import { sceneColors } from '../scenePalette';
 import { traceBlot, traceDrySweep } from './washMarks';
 
 const SEED = 5;
-const STAR_COUNT = 44;
+const STAR_COUNT = 60;
+const TITLE_EXTENT = { width: 130, height: 90 };
+const BUTTON_EXTENT = { width: 75, height: 52 };
 /** These lie clear of the title and the settings button at every size. */
 const BRIGHT_STARS = [
   { x: -42, y: 14 },
@@ -26,6 +28,12 @@ function traceBrightStar(centre: Point, random: RandomSource): string {
   );
 }
 
+function isBehindHeader(x: number, y: number, halfWidth: number): boolean {
+  const isBehindTitle = x + halfWidth < TITLE_EXTENT.width && y < TITLE_EXTENT.height;
+  const isBehindButton = halfWidth - x < BUTTON_EXTENT.width && y < BUTTON_EXTENT.height;
+  return y > 0 && (isBehindTitle || isBehindButton);
+}
+
 export function drawSky(halfWidth: number): PathLayer[] {
   const random = createSeededRandom(SEED);
 
@@ -38,7 +46,8 @@ export function drawSky(halfWidth: number): PathLayer[] {
   }
 
   const stars = repeatMark(STAR_COUNT, () => {
-    const { x, y } = createPoint(-12, 100);
+    const { x, y } = createPoint(-14, 96);
+    if (isBehindHeader(x, y, halfWidth)) return '';
     return traceEllipse(x, y, getRandomNumber(0.35, 0.95, random));
   });
   const sweeps = repeatMark(7, () => traceDrySweep(createPoint(-10, 115), 130, random));

@@ -2,7 +2,7 @@ import { createSeededRandom, type RandomSource } from '../../../../domain/random
 import { repeatMark, traceTaperedStroke } from '../../drawing/brushMarks';
 import { createDryLine, createFill, type PathLayer } from '../../drawing/pathLayer';
 import { getJitter, getRandomNumber, offsetPoint, type Point } from '../../drawing/points';
-import { HORIZON_Y, MOON, SCENE_HEIGHT } from '../sceneFrame';
+import { HORIZON_Y, MOON, SCENE_HEIGHT } from '../sceneCoordinates';
 import { sceneColors } from '../scenePalette';
 import { getVisiblePeaks, mountainRanges, type Peak } from './mountainRanges';
 import { traceBlot, traceDrySweep } from './washMarks';

@@ -4,7 +4,7 @@ import Svg from 'react-native-svg';
 import { PathLayers } from '../../drawing/PathLayers';
 import { BOAT_SIZE, boatDrawing, LANTERN } from '../figures/boatDrawing';
 import { Glow } from '../Glow';
-import { useSceneFrame } from '../sceneFrame';
+import { useSceneFrame } from '../useSceneFrame';
 import { sceneColors } from '../scenePalette';
 import { useOscillation } from '../useOscillation';
 

@@ -3,10 +3,10 @@ import { Animated, StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 import { PathLayers } from '../../drawing/PathLayers';
 import { GEESE_SIZE, geeseDrawing } from '../figures/geeseDrawing';
-import { useSceneFrame } from '../sceneFrame';
+import { useSceneFrame } from '../useSceneFrame';
 import { useOscillation } from '../useOscillation';
 
-const BOUNDS = { left: 78, top: 210, ...GEESE_SIZE };
+const BOUNDS = { left: 74, top: 206, ...GEESE_SIZE };
 const DRIFT_PERIOD_MS = 16000;
 const DRIFT_DISTANCE = 8;
 

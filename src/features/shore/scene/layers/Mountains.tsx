@@ -3,8 +3,9 @@ import { Defs, LinearGradient, Stop } from 'react-native-svg';
 import { PathLayers } from '../../drawing/PathLayers';
 import { drawMountains } from '../geometry/mountainDrawing';
 import { getSummitY, type MountainRange } from '../geometry/mountainRanges';
+import { Glow } from '../Glow';
 import { SceneCanvas } from '../SceneCanvas';
-import { useSceneFrame } from '../sceneFrame';
+import { useSceneFrame } from '../useSceneFrame';
 import { sceneColors } from '../scenePalette';
 
 /** Space above the highest summit for its pines, in scene units. */
@@ -41,6 +42,17 @@ export function Mountains({ range }: Props): ReactElement {
         </LinearGradient>
       </Defs>
       <PathLayers layers={layers} />
+      {range.mistPatches.map(({ x, y }) => (
+        <Glow
+          key={x}
+          x={x}
+          y={y}
+          radiusX={96}
+          radiusY={17}
+          color={sceneColors.mist}
+          opacity={0.72}
+        />
+      ))}
     </SceneCanvas>
   );
 }

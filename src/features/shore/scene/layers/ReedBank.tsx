@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { PathLayers } from '../../drawing/PathLayers';
 import { BANK_EXTENT, drawBank, type Bank } from '../geometry/bankDrawing';
 import { SceneCanvas } from '../SceneCanvas';
-import { useSceneFrame } from '../sceneFrame';
+import { useSceneFrame } from '../useSceneFrame';
 
 type Props = { bank: Bank };
 

@@ -6,7 +6,8 @@ import { moonDrawing } from '../figures/moonDrawing';
 import { drawSky } from '../geometry/skyDrawing';
 import { Glow } from '../Glow';
 import { SceneCanvas } from '../SceneCanvas';
-import { HORIZON_Y, MOON, useSceneFrame } from '../sceneFrame';
+import { HORIZON_Y, MOON } from '../sceneCoordinates';
+import { useSceneFrame } from '../useSceneFrame';
 import { sceneColors, skyGradient } from '../scenePalette';
 
 export function Sky(): ReactElement {

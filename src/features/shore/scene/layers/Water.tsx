@@ -5,9 +5,11 @@ import { PathLayers } from '../../drawing/PathLayers';
 import { drawWater, WATER_BOTTOM_Y } from '../geometry/waterDrawing';
 import { Glow } from '../Glow';
 import { SceneCanvas } from '../SceneCanvas';
-import { HORIZON_Y, MOON, useSceneFrame } from '../sceneFrame';
-import { sceneColors, waterGradient } from '../scenePalette';
+import { HORIZON_Y, MOON } from '../sceneCoordinates';
+import { useSceneFrame } from '../useSceneFrame';
+import { horizonMistGradient, sceneColors, waterGradient } from '../scenePalette';
 
+const MIST_HEIGHT = 22;
 const SHEEN_RADIUS = 48;
 
 /** Opaque from the horizon down, so that it hides the slower layers as the grid scrolls. */
@@ -16,10 +18,12 @@ export function Water(): ReactElement {
   const layers = useMemo(() => drawWater(halfWidth), [halfWidth]);
   const bounds = getBandBounds(HORIZON_Y, WATER_BOTTOM_Y);
   const windowBounds = convertToWindow(bounds);
+  const mistBounds = convertToWindow(getBandBounds(HORIZON_Y - MIST_HEIGHT, HORIZON_Y));
 
   return (
     <>
-      <View style={[styles.water, { top: windowBounds.top }]}>
+      <View style={[styles.water, { top: mistBounds.top }]}>
+        <LinearGradient {...horizonMistGradient} style={{ height: mistBounds.height }} />
         <LinearGradient {...waterGradient} style={{ height: windowBounds.height }} />
         <View style={styles.deepWater} />
       </View>

@@ -1,14 +1,14 @@
 import { traceEllipse } from '../../drawing/brushMarks';
-import { createFill, createLine, createOutlinedFill } from '../../drawing/pathLayer';
+import { createFill, createLine, createOutlinedFill, createWash } from '../../drawing/pathLayer';
 import { pigments } from '../../drawing/pigments';
 import type { Motif } from './motif';
+import { GROUND_SWEEP, SKY_SWEEP } from './sweeps';
 
-const GROUND = 'M4 74C18 66 44 67 62 68C78 68 92 70 97 75C70 80 24 80 4 74Z';
 const LARGE_LEAF =
-  'M76 2L80 13L84 10L83 18L96 14L92 22L97 24L85 30L88 36L76 33L65 37L67 30L55 25L60 22L56 14L69 18L68 10L72 13Z';
+  'M76 2Q82 12 80 20Q86 12 95 12Q93 22 85 26Q92 27 96 33Q85 36 76 31Q67 36 56 33Q60 27 67 26Q59 22 57 12Q66 12 72 20Q70 12 76 2Z';
 const SMALL_LEAVES =
-  'M90 46l1 5l6 -1l-4 5l3 4l-6 -1l-3 5l-1 -6l-6 -2l6 -2ZM8 46l2 4l4 -1l-2 4l2 3l-5 0l-2 4l-1 -5l-4 -2l5 -2Z';
-const VEINS = 'M76 41V12M76 30L89 20M76 30L63 20';
+  'M86 58q-6 0 -8 -5q4 -1 7 1q-1 -6 4 -9q2 5 0 9q4 -1 7 2q-4 4 -10 2zM11 54q-5 2 -9 -2q3 -2 6 -1q-2 -4 0 -9q4 3 4 8q2 -3 6 -3q-1 6 -7 7z';
+const VEINS = 'M78 41Q76 37 76 30V11M76 30L89 17M76 30L63 17M65 31L76 30L87 31';
 const ANTLERS = 'M27 20Q22 13 24 5M24 13L18 10M34 20Q39 13 37 5M37 13L43 9';
 const BODY =
   'M27 36C25 46 27 53 31 57L32 74H35.5L38 60Q47 62 55 59L59 74H62.5L64 56C67 52 66 48 65 46Q71 43 69 38Q65 40 62 43C54 40 44 44 39 41L36 34Z';
@@ -30,8 +30,9 @@ const FACE =
 export const autumnWoodsMotif: Motif = {
   washColor: pigments.orange,
   layers: [
-    createFill(pigments.lime, GROUND, 0.8),
-    createFill(pigments.red, LARGE_LEAF),
+    createWash(pigments.orange, SKY_SWEEP, 0.13),
+    createWash(pigments.lime, GROUND_SWEEP, 0.7),
+    createWash(pigments.red, LARGE_LEAF, 0.85),
     createFill(pigments.orange, SMALL_LEAVES),
     createLine(pigments.wood, 0.9, VEINS),
     createLine(pigments.wood, 1.9, ANTLERS),

@@ -1,9 +1,9 @@
 import { traceEllipse } from '../../drawing/brushMarks';
-import { createFill, createLine, createOutlinedFill } from '../../drawing/pathLayer';
+import { createFill, createLine, createOutlinedFill, createWash } from '../../drawing/pathLayer';
 import { pigments } from '../../drawing/pigments';
 import type { Motif } from './motif';
+import { GROUND_SWEEP } from './sweeps';
 
-const FIELD = 'M2 72C14 62 40 64 60 63C78 62 96 65 99 72C84 80 20 80 2 72Z';
 const BODY =
   'M34 33C46 27 62 30 72 31C84 33 85 46 81 56L80 72H73L71 60Q60 63 50 60L48 72H41L38 57C31 52 30 42 34 33Z';
 const FAR_LEGS = 'M51 58L53 70H58L59 58ZM64 58L64 70H69L72 58Z';
@@ -23,9 +23,8 @@ const GRASS = 'M12 73Q12 66 8 62M14 73Q15 64 19 60M28 76L26 70M30 76L33 69M88 75
 export const openFieldsMotif: Motif = {
   washColor: pigments.gold,
   layers: [
-    createFill(pigments.gold, traceEllipse(80, 15, 14), 0.25),
-    createFill(pigments.gold, traceEllipse(80, 15, 9.5)),
-    createFill(pigments.lime, FIELD, 0.85),
+    createWash(pigments.gold, traceEllipse(80, 15, 10), 0.8),
+    createWash(pigments.lime, GROUND_SWEEP, 0.8),
     createOutlinedFill(pigments.ochre, FAR_LEGS),
     createOutlinedFill(pigments.straw, BODY),
     createFill(
@@ -37,6 +36,7 @@ export const openFieldsMotif: Motif = {
     createOutlinedFill(pigments.white, HORNS),
     createOutlinedFill(pigments.straw, HEAD),
     createOutlinedFill(pigments.skin, traceEllipse(28, 45, 10, 6.5)),
+    createFill(pigments.pink, traceEllipse(18.5, 38, 2.2) + traceEllipse(37.5, 38, 2.2), 0.5),
     createFill(pigments.ink, FACE + HOOVES_AND_TUFT),
     createLine(pigments.ink, 1, 'M25 47.5Q28 49.5 31 47.5M81 38Q90 39 90 50'),
     createLine(pigments.green, 1.2, GRASS),

@@ -1,13 +1,34 @@
 import { traceEllipse, traceRosette } from '../../drawing/brushMarks';
-import { createDryLine, createFill, createLine, createOutlinedFill } from '../../drawing/pathLayer';
+import { createFill, createLine, createOutlinedFill, createWash } from '../../drawing/pathLayer';
 import { pigments } from '../../drawing/pigments';
 import type { Motif } from './motif';
+import { GROUND_SWEEP, SKY_SWEEP } from './sweeps';
 
-const BANK = 'M1 75C8 64 30 64 46 69C60 72 76 72 90 76C60 80 20 80 1 75Z';
-const CROWN = 'M3 48C0 24 8 6 24 5C40 4 48 24 46 50C40 44 36 54 30 46C22 40 12 56 3 48Z';
 const TRUNK = 'M14 73C21 58 14 44 20 28L15 17L22 24L30 13L24 30C21 44 28 58 25 73Z';
 const BRANCHES =
   'M20 12Q5 14 5 52M21 16Q11 24 11 58M22 10Q42 4 44 54M25 14Q38 18 37 60M24 20Q31 28 30 52';
+const LEAF_PAIR = 'q-3.4 2 -3 6q2.6 -2 3 -6q.4 5 3 7q.6 -4 -3 -7z';
+const LEAVES = [
+  '12 16',
+  '8 25',
+  '6 35',
+  '5 46',
+  '14 28',
+  '12 39',
+  '11 51',
+  '30 11',
+  '37 17',
+  '41 27',
+  '43 38',
+  '44 49',
+  '34 29',
+  '36 41',
+  '37 54',
+  '29 35',
+  '30 46',
+]
+  .map((origin) => `M${origin}${LEAF_PAIR}`)
+  .join('');
 const KITE =
   'M73 12C80 10 91 13 98 22C92 31 84 32 79 31L83 52L72 39L60 50L66 30C60 30 53 27 49 18C57 10 66 10 73 12Z';
 const WING_PANELS = 'M54 19Q60 14 66 16L65 26Q58 26 54 19ZM93 22Q88 16 81 17L80 27Q88 28 93 22Z';
@@ -20,12 +41,13 @@ const ORNAMENTS =
 export const willowBankMotif: Motif = {
   washColor: pigments.lime,
   layers: [
-    createFill(pigments.lime, BANK, 0.85),
-    createFill(pigments.lime, CROWN, 0.45),
+    createWash(pigments.jade, SKY_SWEEP, 0.13),
+    createWash(pigments.lime, GROUND_SWEEP, 0.75),
+    createLine(pigments.lime, 6, BRANCHES, 0.45),
     createFill(pigments.wood, TRUNK),
     createLine(pigments.green, 0.5, BRANCHES),
-    createDryLine(pigments.green, 1.8, BRANCHES, 0.8),
-    createLine(pigments.ink, 0.6, 'M72 36C72 58 60 66 46 70'),
+    createFill(pigments.green, LEAVES, 0.9),
+    createLine(pigments.ink, 0.6, 'M72 36C72 58 50 66 25 62'),
     createOutlinedFill(pigments.indigo, KITE + HEAD),
     createFill(pigments.white, FACE_AND_BREAST),
     createFill(pigments.red, WING_PANELS + traceRosette(72.5, 27, 3.4)),

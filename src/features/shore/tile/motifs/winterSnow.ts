@@ -1,11 +1,12 @@
 import { traceEllipse } from '../../drawing/brushMarks';
-import { createDryLine, createFill, createLine, createOutlinedFill } from '../../drawing/pathLayer';
+import { createFill, createLine, createOutlinedFill, createWash } from '../../drawing/pathLayer';
 import { pigments } from '../../drawing/pigments';
 import type { Motif } from './motif';
+import { SKY_SWEEP } from './sweeps';
 
-const SKY = 'M5 46C3 20 26 3 52 3C80 2 98 20 97 46C97 66 86 77 66 77H34C14 76 6 64 5 46Z';
-const HILLS = 'M5 46L14 32L19 35L28 19L35 28L39 27L50 43L70 42L82 26L88 34L92 33L97 46Z';
-const RIVER = 'M5 46H97C97 66 86 77 66 77H34C14 76 6 64 5 46Z';
+const HILLS =
+  'M7 46Q12 40 15 32L20 35Q24 28 28 21Q32 24 35 29L39 28Q44 40 52 45Q30 48 7 46ZM68 45Q77 38 82 27L87 35L91 34L96 45Q82 47 68 45Z';
+const RIVER = 'M3 46Q50 44 99 45Q96 67 76 73Q52 79 30 74.5Q4 70 3 46Z';
 const CAPE = 'M54 39H68C74 46 77 54 78 63H45C46 54 49 45 54 39Z';
 const ROD_AND_STRAW = 'M52 53Q36 36 19 38V64M56 49L53 59M62 51V60M68 48L71 59';
 const HAT_AND_BEARD =
@@ -29,9 +30,8 @@ const SNOWFLAKES = [
 export const winterSnowMotif: Motif = {
   washColor: pigments.slate,
   layers: [
-    createDryLine(pigments.sky, 3, SKY, 0.35),
-    createFill(pigments.sky, SKY, 0.85),
-    createFill(pigments.slate, RIVER, 0.9),
+    createWash(pigments.sky, SKY_SWEEP, 0.85),
+    createFill(pigments.slate, RIVER, 0.7),
     createFill(pigments.white, HILLS + SNOWFLAKES),
     createOutlinedFill(pigments.straw, CAPE),
     createLine(pigments.ink, 0.8, ROD_AND_STRAW),

@@ -1,11 +1,6 @@
-// Scene units: x is 0 at the centre of the window, y is 0 at the top inset and SCENE_HEIGHT at the
-// first row of tiles. A wider window shows more of the scene at the same scale.
 import { useResponsiveMetrics } from '../../../theme/responsiveMetrics';
 import { useShoreLayout } from '../useShoreLayout';
-
-export const SCENE_HEIGHT = 268;
-export const HORIZON_Y = 176;
-export const MOON = { x: 48, y: 54, radius: 33 };
+import { SCENE_HEIGHT } from './sceneCoordinates';
 
 export type Bounds = { left: number; top: number; width: number; height: number };
 

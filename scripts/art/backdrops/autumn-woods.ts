@@ -15,19 +15,19 @@ import {
 } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { parsePoints } from '../engine/spline';
-import { paintAutumnGrove } from '../subjects/autumnGrove';
-import { paintBambooStand } from '../subjects/bambooStand';
-import { paintBranches } from '../subjects/bark';
-import { paintCottage } from '../subjects/cottage';
-import { paintDeer } from '../subjects/deer';
-import { paintFarRidge } from '../subjects/farRidge';
-import { paintGradedWash } from '../subjects/gradedWash';
-import { paintGrassBank } from '../subjects/grassBank';
-import { paintMaple } from '../subjects/maple';
-import { paintMapleLeaf } from '../subjects/mapleLeaf';
-import { paintMistBank } from '../subjects/mistBank';
-import { paintMountain, type MountainPalette } from '../subjects/mountain';
-import { paintStoneSteps } from '../subjects/stoneSteps';
+import { paintDeer } from '../subjects/animals/deer';
+import { paintCottage } from '../subjects/buildings/cottage';
+import { paintFarRidge } from '../subjects/landscape/farRidge';
+import { paintMountain, type MountainPalette } from '../subjects/landscape/mountain';
+import { paintStoneSteps } from '../subjects/landscape/stoneSteps';
+import { paintBambooStand } from '../subjects/plants/bambooStand';
+import { paintTallGrass } from '../subjects/plants/grass';
+import { paintMistBank } from '../subjects/sky/mist';
+import { paintAutumnGrove } from '../subjects/trees/autumnGrove';
+import { paintBranches } from '../subjects/trees/bark';
+import { paintMaple } from '../subjects/trees/maple';
+import { paintMapleLeaf } from '../subjects/trees/mapleLeaf';
+import { paintGradedWash } from '../techniques/gradedWash';
 
 const AMBER = mixPigments(GAMBOGE, OCHRE, 0.55);
 const DUSK_VIOLET = mixPigments(mixPigments(INDIGO, INK, 0.3), ROUGE, 0.22);
@@ -128,8 +128,8 @@ function paintRocks(sheet: Sheet): void {
       granulation: 0.03,
     });
   }
-  paintGrassBank(sheet, '-20,2520 200,2550', 124, 0.7);
-  paintGrassBank(sheet, '1000,2550 1190,2510', 131, 0.7);
+  paintTallGrass(sheet, '-20,2520 200,2550', 124, 0.7);
+  paintTallGrass(sheet, '1000,2550 1190,2510', 131, 0.7);
 }
 
 function paintLateLight(sheet: Sheet): void {

@@ -3,16 +3,16 @@ import { LEAF_PRESSURE, paintDot, paintStroke } from '../engine/brush';
 import { INK, OCHRE, createPigment, mixPigments } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { parsePoints, sampleSpline } from '../engine/spline';
-import { paintFrontierGate } from '../subjects/frontierGate';
-import { paintFrontierHorse } from '../subjects/frontierHorse';
-import { paintBeaconTower, paintFrontierWall } from '../subjects/frontierWall';
-import { paintGradedWash } from '../subjects/gradedWash';
-import { paintNightHill } from '../subjects/nightHill';
-import { paintCrescentMoon } from '../subjects/nightMoon';
-import { paintNightSky } from '../subjects/nightSky';
-import { paintSandDune, type SandDune } from '../subjects/sandDune';
-import { paintShoreReeds } from '../subjects/shoreReeds';
-import { paintWildGoose } from '../subjects/wildGoose';
+import { paintHorse } from '../subjects/animals/horse';
+import { paintWildGoose } from '../subjects/birds/wildGoose';
+import { paintFrontierGate } from '../subjects/buildings/frontierGate';
+import { paintBeaconTower, paintFrontierWall } from '../subjects/buildings/frontierWall';
+import { paintNightHill } from '../subjects/landscape/nightHill';
+import { paintSandDune, type SandDune } from '../subjects/landscape/sandDune';
+import { paintShoreReeds } from '../subjects/plants/shoreReeds';
+import { paintCrescentMoon } from '../subjects/sky/moon';
+import { paintNightSky } from '../subjects/sky/nightSky';
+import { paintGradedWash } from '../techniques/gradedWash';
 
 const SKY_VIOLET = createPigment(100, 110, 192);
 const NIGHT_VIOLET = createPigment(78, 82, 130);
@@ -153,8 +153,6 @@ export const artwork = defineBackdrop({
     paintSky(transformSheet(sheet, { seed: 1 }));
     paintPass(transformSheet(sheet, { seed: 2 }));
     paintDesert(transformSheet(sheet, { seed: 3 }));
-    paintFrontierHorse(
-      transformSheet(sheet, { x: 780, y: 2194, scale: 1.06, isMirrored: true, seed: 4 }),
-    );
+    paintHorse(transformSheet(sheet, { x: 780, y: 2194, scale: 1.06, isMirrored: true, seed: 4 }));
   },
 });

@@ -10,20 +10,20 @@ import {
   WHITE,
   mixPigments,
 } from '../engine/pigments';
-import { type Sheet, transformSheet } from '../engine/sheet';
+import { transformSheet, type Sheet } from '../engine/sheet';
 import { parsePoints } from '../engine/spline';
-import { paintDuckling } from '../subjects/duckling';
-import { paintFarRidge } from '../subjects/farRidge';
-import { paintGoose } from '../subjects/goose';
-import { paintGradedWash } from '../subjects/gradedWash';
-import { paintLotusClump } from '../subjects/lotusClump';
-import { paintLotusField } from '../subjects/lotusField';
-import { GREEN_LEAF, paintLotusLeaf } from '../subjects/lotusLeaf';
-import { paintLotusPicker } from '../subjects/lotusPicker';
-import { paintMistBank } from '../subjects/mistBank';
-import { paintReflection } from '../subjects/reflection';
-import { paintRippleRings } from '../subjects/rippleRings';
-import { paintSkiff } from '../subjects/skiff';
+import { paintDuckling } from '../subjects/birds/duckling';
+import { paintGoose } from '../subjects/birds/goose';
+import { paintSkiff } from '../subjects/boats/skiff';
+import { paintFarRidge } from '../subjects/landscape/farRidge';
+import { paintLotusPicker } from '../subjects/people/lotusPicker';
+import { paintLotusClump } from '../subjects/plants/lotusClump';
+import { paintLotusField } from '../subjects/plants/lotusField';
+import { GREEN_LEAF, paintLotusLeaf } from '../subjects/plants/lotusLeaf';
+import { paintMistBank } from '../subjects/sky/mist';
+import { paintReflection } from '../subjects/water/reflection';
+import { paintRippleRings } from '../subjects/water/rippleRings';
+import { paintGradedWash } from '../techniques/gradedWash';
 
 const HILL_GREEN = mixPigments(INDIGO, MALACHITE, 0.5);
 const LAKE_GREEN = mixPigments(MALACHITE, SAP_GREEN, 0.15);

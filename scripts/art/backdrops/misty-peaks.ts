@@ -1,21 +1,20 @@
 import { defineBackdrop } from '../engine/backdrop';
 import { INDIGO, MALACHITE, OCHRE, ORANGE, createPigment, mixPigments } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
-import { paintCliffs, type Cliff } from '../subjects/cliff';
-import { paintDistantBird } from '../subjects/distantBird';
-import { paintFarRidge } from '../subjects/farRidge';
-import { paintGradedWash } from '../subjects/gradedWash';
-import { paintInHaze } from '../subjects/haze';
-import { paintHermitPupil } from '../subjects/hermitPupil';
-import { paintMistBank } from '../subjects/mistBank';
-import { paintMountain, type MountainPalette } from '../subjects/mountain';
-import { paintOldPine } from '../subjects/oldPine';
-import { paintPlungePool } from '../subjects/plungePool';
-import { paintScrollCloud } from '../subjects/scrollCloud';
-import { paintSkyGlow } from '../subjects/skyGlow';
-import { paintSunDisc } from '../subjects/sunDisc';
-import { createVerseMist } from '../subjects/verseMist';
-import { paintWaterfall } from '../subjects/waterfall';
+import { paintDistantBird } from '../subjects/birds/distantBird';
+import { paintCliffs, type Cliff } from '../subjects/landscape/cliff';
+import { paintFarRidge } from '../subjects/landscape/farRidge';
+import { paintMountain, type MountainPalette } from '../subjects/landscape/mountain';
+import { paintHermitPupil } from '../subjects/people/hermitPupil';
+import { paintMistBank } from '../subjects/sky/mist';
+import { paintScrollCloud } from '../subjects/sky/scrollCloud';
+import { paintSkyGlow, paintSunDisc } from '../subjects/sky/sun';
+import { paintPine } from '../subjects/trees/pine';
+import { paintPlungePool } from '../subjects/water/plungePool';
+import { paintWaterfall } from '../subjects/water/waterfall';
+import { paintGradedWash } from '../techniques/gradedWash';
+import { paintInHaze } from '../techniques/haze';
+import { createVerseMask } from '../techniques/verseMask';
 
 const AZURITE = createPigment(76, 124, 180);
 const SKY_BLUE = createPigment(96, 146, 236);
@@ -93,7 +92,7 @@ function paintRockWalls(sheet: Sheet): void {
 }
 
 function paintFalls(sheet: Sheet): void {
-  const strands = { density: 0.65, strandMask: createVerseMist(0.17) };
+  const strands = { density: 0.65, strandMask: createVerseMask(0.17) };
   paintWaterfall(sheet, {
     ...strands,
     leftEdge: '762,1096 770,1130 776,1240 772,1430',
@@ -112,7 +111,7 @@ function paintFalls(sheet: Sheet): void {
 
 function paintForeground(sheet: Sheet): void {
   paintMountain(transformSheet(sheet, { seed: 8 }), SKYLINES.rightNear, 2680, 1, BLUE_ROCK);
-  paintOldPine(transformSheet(sheet, { x: 92, y: 2160, scale: 1.18, seed: 5 }));
+  paintPine(transformSheet(sheet, { x: 92, y: 2160, scale: 1.18, seed: 5 }));
   paintMountain(transformSheet(sheet, { seed: 6 }), SKYLINES.lookout, 2620, 0.95, MOSSY_ROCK);
   paintHermitPupil(transformSheet(sheet, { x: 280, y: 2181, scale: 1.28, seed: 7 }));
   paintMistBank(sheet, { x: 240, y: 2510, radiusX: 560, radiusY: 130 });

@@ -3,28 +3,28 @@ import { LEAF_PRESSURE, paintDot, paintStroke } from '../engine/brush';
 import { GAMBOGE, createPigment } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
 import type { Mask } from '../engine/style';
-import { paintDistantBird } from '../subjects/distantBird';
-import { paintGradedWash } from '../subjects/gradedWash';
-import { paintLamplitHouse } from '../subjects/lamplitHouse';
-import { paintLowBank } from '../subjects/lowBank';
-import { paintStandingMoonGazer } from '../subjects/moonGazer';
-import { paintMoonlitCloud } from '../subjects/moonlitCloud';
-import { paintNightHill } from '../subjects/nightHill';
-import { paintFullMoon } from '../subjects/nightMoon';
+import { paintDistantBird } from '../subjects/birds/distantBird';
+import { paintLamplitHouse } from '../subjects/buildings/lamplitHouse';
+import { paintLowBank } from '../subjects/landscape/lowBank';
+import { paintNightHill } from '../subjects/landscape/nightHill';
+import { paintMoonlitRock } from '../subjects/landscape/rock';
+import { paintStandingMoonGazer } from '../subjects/people/moonGazer';
+import { paintShoreReeds } from '../subjects/plants/shoreReeds';
+import { paintFullMoon } from '../subjects/sky/moon';
+import { paintMoonlitCloud } from '../subjects/sky/moonlitCloud';
 import {
   paintNightMist,
   paintNightSky,
   paintScatteredStars,
   paintStars,
-} from '../subjects/nightSky';
-import { paintLightReflection, paintNightRipples } from '../subjects/nightWater';
+} from '../subjects/sky/nightSky';
 import {
   paintOsmanthusBough,
   paintOsmanthusFlorets,
   paintOsmanthusTree,
-} from '../subjects/osmanthusTree';
-import { paintShoreReeds } from '../subjects/shoreReeds';
-import { paintMoonlitRock } from '../subjects/shoreRock';
+} from '../subjects/trees/osmanthusTree';
+import { paintLightReflection, paintNightRipples } from '../subjects/water/nightWater';
+import { paintGradedWash } from '../techniques/gradedWash';
 
 const SKY_BLUE = createPigment(84, 120, 216);
 const MIDNIGHT_BLUE = createPigment(62, 90, 150);

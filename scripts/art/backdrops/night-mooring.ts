@@ -2,32 +2,32 @@ import { defineBackdrop } from '../engine/backdrop';
 import { paintStroke } from '../engine/brush';
 import { BLUE_INK, INK, OCHRE, ORANGE, createPigment } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
-import { BARK } from '../subjects/bark';
-import { paintBoatLantern } from '../subjects/boatLantern';
-import { paintBridge } from '../subjects/bridge';
-import { paintFarRidge } from '../subjects/farRidge';
-import { paintGradedWash } from '../subjects/gradedWash';
-import { paintHillTemple } from '../subjects/hillTemple';
-import { paintLowBank } from '../subjects/lowBank';
-import { paintSeatedMoonGazer } from '../subjects/moonGazer';
-import { paintNightHill } from '../subjects/nightHill';
-import { paintFullMoon } from '../subjects/nightMoon';
+import { paintSampanCabin, paintSampanDeck, paintSampanHull } from '../subjects/boats/sampan';
+import { paintBridge } from '../subjects/buildings/bridge';
+import { paintHillTemple } from '../subjects/buildings/hillTemple';
+import { paintFarRidge } from '../subjects/landscape/farRidge';
+import { paintLowBank } from '../subjects/landscape/lowBank';
+import { paintNightHill } from '../subjects/landscape/nightHill';
+import { paintBoatLantern } from '../subjects/objects/boatLantern';
+import { paintSeatedMoonGazer } from '../subjects/people/moonGazer';
+import { paintShoreReeds } from '../subjects/plants/shoreReeds';
+import { paintFullMoon } from '../subjects/sky/moon';
 import {
   paintNightMist,
   paintNightSky,
   paintScatteredStars,
   paintStars,
-} from '../subjects/nightSky';
-import { paintNightTree } from '../subjects/nightTree';
+} from '../subjects/sky/nightSky';
+import { BARK } from '../subjects/trees/bark';
+import { paintNightTree } from '../subjects/trees/nightTree';
+import { paintNightWillow } from '../subjects/trees/nightWillow';
 import {
   paintLightReflection,
   paintMoonReflection,
   paintNightRipples,
-} from '../subjects/nightWater';
-import { paintNightWillow } from '../subjects/nightWillow';
-import { paintReflection } from '../subjects/reflection';
-import { paintSampanCabin, paintSampanDeck, paintSampanHull } from '../subjects/sampan';
-import { paintShoreReeds } from '../subjects/shoreReeds';
+} from '../subjects/water/nightWater';
+import { paintReflection } from '../subjects/water/reflection';
+import { paintGradedWash } from '../techniques/gradedWash';
 
 const SKY_TEAL = createPigment(70, 128, 186);
 const RIVER_TEAL = createPigment(40, 100, 124);

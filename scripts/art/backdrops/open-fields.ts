@@ -11,16 +11,16 @@ import {
   mixPigments,
 } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
-import { paintCropField, type CropField } from '../subjects/cropField';
-import { paintFarmer } from '../subjects/farmer';
-import { paintFarRidge } from '../subjects/farRidge';
-import { paintGradedWash } from '../subjects/gradedWash';
-import { paintGrassBank } from '../subjects/grassBank';
-import { paintHerdBoy } from '../subjects/herdBoy';
-import { paintMillet } from '../subjects/millet';
-import { paintOx } from '../subjects/ox';
-import { paintShadeTree } from '../subjects/shadeTree';
-import { paintShrub } from '../subjects/shrub';
+import { paintOx } from '../subjects/animals/ox';
+import { paintFarRidge } from '../subjects/landscape/farRidge';
+import { paintFarmer } from '../subjects/people/farmer';
+import { paintHerdBoy } from '../subjects/people/herdBoy';
+import { paintCropField, type CropField } from '../subjects/plants/cropField';
+import { paintTallGrass } from '../subjects/plants/grass';
+import { paintMillet } from '../subjects/plants/millet';
+import { paintShrub } from '../subjects/plants/shrub';
+import { paintShadeTree } from '../subjects/trees/shadeTree';
+import { paintGradedWash } from '../techniques/gradedWash';
 
 const RIPE_GOLD = mixPigments(GAMBOGE, OCHRE, 0.15);
 const HILL_GREEN = mixPigments(MALACHITE, INDIGO, 0.4);
@@ -111,8 +111,8 @@ function paintRoad(sheet: Sheet): void {
     roughness: 10,
     mottle: 0.8,
   });
-  paintGrassBank(sheet, farVerge, 56, 0.42);
-  paintGrassBank(sheet, '900,2226 600,2276 240,2300', 70, 0.6);
+  paintTallGrass(sheet, farVerge, 56, 0.42);
+  paintTallGrass(sheet, '900,2226 600,2276 240,2300', 70, 0.6);
   paintStroke(sheet, '320,2196 560,2192 830,2176', {
     width: 44,
     pigment: mixPigments(OCHRE, INK, 0.4),
@@ -125,8 +125,8 @@ function paintRoad(sheet: Sheet): void {
 }
 
 function paintForeground(sheet: Sheet): void {
-  paintGrassBank(sheet, '-40,2390 100,2400 260,2470', 230, 0.8);
-  paintGrassBank(sheet, '-40,2540 300,2560 700,2590 1200,2540', 220, 1.2);
+  paintTallGrass(sheet, '-40,2390 100,2400 260,2470', 230, 0.8);
+  paintTallGrass(sheet, '-40,2540 300,2560 700,2590 1200,2540', 220, 1.2);
   for (const [x, y, scale, rotation] of [
     [1206, 2470, 1.05, 0.04],
     [1090, 2520, 1, -0.08],

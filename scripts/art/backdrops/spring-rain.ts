@@ -9,18 +9,18 @@ import {
   SAP_GREEN,
   mixPigments,
 } from '../engine/pigments';
-import { type Sheet, transformSheet } from '../engine/sheet';
+import { transformSheet, type Sheet } from '../engine/sheet';
 import { parsePoints } from '../engine/spline';
-import { paintFarRidge } from '../subjects/farRidge';
-import { paintFineRain, paintRaindrop, paintRaindropRings } from '../subjects/fineRain';
-import { paintGradedWash } from '../subjects/gradedWash';
-import { paintGrassTuft } from '../subjects/grassTuft';
-import { paintInn } from '../subjects/inn';
-import { PEACH_PINK } from '../subjects/peachBlossom';
-import { type PeachBranch, paintPeachBranch } from '../subjects/peachBranch';
-import { paintReflection } from '../subjects/reflection';
-import { BLUETAIL_PLUMAGE, paintSongbird } from '../subjects/songbird';
-import { paintWeepingWillow } from '../subjects/weepingWillow';
+import { BLUETAIL_PLUMAGE, paintSongbird } from '../subjects/birds/songbird';
+import { paintInn } from '../subjects/buildings/inn';
+import { paintFarRidge } from '../subjects/landscape/farRidge';
+import { paintGrassTuft } from '../subjects/plants/grass';
+import { paintRain, paintRaindrop, paintRaindropRings } from '../subjects/sky/rain';
+import { PEACH_PINK } from '../subjects/trees/peachBlossom';
+import { paintPeachBranch, type PeachBranch } from '../subjects/trees/peachBranch';
+import { paintWeepingWillow } from '../subjects/trees/weepingWillow';
+import { paintReflection } from '../subjects/water/reflection';
+import { paintGradedWash } from '../techniques/gradedWash';
 
 const RAIN_VIOLET = mixPigments(INDIGO, ROUGE, 0.22);
 const DAWN_PINK = mixPigments(ROUGE, ORANGE, 0.7);
@@ -160,10 +160,10 @@ function paintFallenPetals(sheet: Sheet): void {
   }
 }
 
-function paintRain(sheet: Sheet): void {
-  paintFineRain(sheet, { top: -50, bottom: 290, spacing: 110, density: 0.32 });
-  paintFineRain(sheet, { top: 290, bottom: 1670, spacing: 150, density: 0.12 });
-  paintFineRain(sheet, { top: 1672, bottom: 2150, spacing: 94, density: 0.3 });
+function paintShower(sheet: Sheet): void {
+  paintRain(sheet, { top: -50, bottom: 290, spacing: 110, density: 0.32 });
+  paintRain(sheet, { top: 290, bottom: 1670, spacing: 150, density: 0.12 });
+  paintRain(sheet, { top: 1672, bottom: 2150, spacing: 94, density: 0.3 });
   for (const [x, y] of parsePoints('698,1840 696,1886  644,2060 352,2150')) {
     paintRaindrop(transformSheet(sheet, { x, y }));
   }
@@ -177,7 +177,7 @@ function paintSpringRain(sheet: Sheet): void {
     20,
   );
   paintInn(transformSheet(sheet, { x: 1010, y: 2105, scale: 0.92, seed: 3 }));
-  paintRain(transformSheet(sheet, { seed: 4 }));
+  paintShower(transformSheet(sheet, { seed: 4 }));
   paintFallenPetals(transformSheet(sheet, { seed: 5 }));
   paintPeachBranch(transformSheet(sheet, { seed: 10 }), OVERHANG);
   paintBlossomWash(transformSheet(sheet, { seed: 9 }));

@@ -4,23 +4,23 @@ import { INK, OCHRE, ROUGE, SAP_GREEN, mixPigments } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { parsePoints } from '../engine/spline';
 import type { MarkOptions } from '../engine/style';
-import type { Branch } from '../subjects/bark';
-import { paintFestivalLantern } from '../subjects/festivalLantern';
-import { paintFirecrackers } from '../subjects/firecrackers';
-import { paintFlagstone } from '../subjects/flagstone';
-import { paintGradedWash } from '../subjects/gradedWash';
-import { paintGrassBank } from '../subjects/grassBank';
-import { paintHamlet } from '../subjects/hamlet';
-import { paintInHaze } from '../subjects/haze';
-import { paintOldTraveller } from '../subjects/oldTraveller';
-import { paintPeachBranch } from '../subjects/peachBranch';
-import { paintPeachTree } from '../subjects/peachTree';
-import { paintSewingMother } from '../subjects/sewingMother';
-import { paintShrub } from '../subjects/shrub';
-import { paintThatchedHouse } from '../subjects/thatchedHouse';
-import { paintBoyCoveringEars, paintWavingGirl } from '../subjects/villageChildren';
-import { DAWN_ROSE, paintVillageSunrise } from '../subjects/villageSunrise';
-import { paintWattleFence } from '../subjects/wattleFence';
+import { paintHamlet } from '../subjects/buildings/hamlet';
+import { paintThatchedHouse } from '../subjects/buildings/thatchedHouse';
+import { paintWattleFence } from '../subjects/buildings/wattleFence';
+import { paintFlagstone } from '../subjects/landscape/flagstone';
+import { paintFestivalLantern } from '../subjects/objects/festivalLantern';
+import { paintFirecrackers } from '../subjects/objects/firecrackers';
+import { paintOldTraveller } from '../subjects/people/oldTraveller';
+import { paintSewingMother } from '../subjects/people/sewingMother';
+import { paintBoyCoveringEars, paintWavingGirl } from '../subjects/people/villageChildren';
+import { paintTallGrass } from '../subjects/plants/grass';
+import { paintShrub } from '../subjects/plants/shrub';
+import { DAWN_ROSE, paintVillageSunrise } from '../subjects/sky/villageSunrise';
+import type { Branch } from '../subjects/trees/bark';
+import { paintPeachBranch } from '../subjects/trees/peachBranch';
+import { paintPeachTree } from '../subjects/trees/peachTree';
+import { paintGradedWash } from '../techniques/gradedWash';
+import { paintInHaze } from '../techniques/haze';
 
 const EARTH = mixPigments(OCHRE, INK, 0.3);
 const WET_MASS: MarkOptions = {
@@ -84,8 +84,8 @@ function paintLane(sheet: Sheet): void {
   paintGradedWash(sheet, 2560, 1500, OCHRE, 0.16);
   for (const verge of VERGES)
     paintWash(sheet, verge, { ...WET_MASS, pigment: SAP_GREEN, density: 0.28 });
-  paintGrassBank(sheet, '540,2112 590,2120', 50, 0.6);
-  paintGrassBank(sheet, '-30,2110 60,2050', 56, 0.6);
+  paintTallGrass(sheet, '540,2112 590,2120', 50, 0.6);
+  paintTallGrass(sheet, '-30,2110 60,2050', 56, 0.6);
   for (const [x, y, radius] of FLAGSTONES) {
     paintFlagstone(transformSheet(sheet, { x, y, scale: radius / 100 }));
   }
@@ -115,9 +115,9 @@ function paintLane(sheet: Sheet): void {
 
 function paintGardens(sheet: Sheet): void {
   paintWattleFence(sheet, '-20,2420 130,2440 300,2500', 170);
-  paintGrassBank(sheet, '-30,2460 140,2490 330,2550', 130, 0.9);
-  paintGrassBank(sheet, '960,2400 1080,2350 1200,2330', 110, 0.6);
-  paintGrassBank(sheet, '780,2560 1000,2510 1200,2470', 171, 1.1);
+  paintTallGrass(sheet, '-30,2460 140,2490 330,2550', 130, 0.9);
+  paintTallGrass(sheet, '960,2400 1080,2350 1200,2330', 110, 0.6);
+  paintTallGrass(sheet, '780,2560 1000,2510 1200,2470', 171, 1.1);
 }
 
 function paintLanternBranch(sheet: Sheet): void {

@@ -12,7 +12,7 @@ export interface LimitCheck {
   isSatisfied: boolean;
 }
 
-export interface RenderedArtwork {
+interface RenderedArtwork {
   files: OutputFile[];
   checks: LimitCheck[];
 }

@@ -36,7 +36,7 @@ export interface SheetTransform {
   seed?: number;
 }
 
-export const PAPER_COLOR: RgbColor = [247, 242, 230];
+const PAPER_COLOR: RgbColor = [247, 242, 230];
 
 const DEFAULT_SEED = 7;
 const PIXELS_PER_FIBRE = 70;

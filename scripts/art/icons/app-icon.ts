@@ -6,8 +6,8 @@ import { GAMBOGE, INDIGO, OCHRE, createPigment, mixPigments } from '../engine/pi
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { parsePoints } from '../engine/spline';
 import type { Mask } from '../engine/style';
-import { WHITE_FILL } from '../subjects/animal';
-import { paintGoose } from '../subjects/goose';
+import { paintGoose } from '../subjects/birds/goose';
+import { WHITE_FILL } from '../techniques/markStyles';
 
 /** Renders close to #2A4E7A at density 1 and to #12233F at density 2. */
 const NIGHT_BLUE = createPigment(20, 64, 112);

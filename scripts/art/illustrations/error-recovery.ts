@@ -2,13 +2,13 @@ import { paintDot, paintStroke, paintWash } from '../engine/brush';
 import { defineIllustration } from '../engine/illustration';
 import { BLUE_INK, INDIGO, MALACHITE, OCHRE, VERMILION, mixPigments } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
-import { SHADE } from '../subjects/animal';
-import { paintQuestionMark } from '../subjects/glyphs';
-import { paintGoose } from '../subjects/goose';
-import { paintInkPot } from '../subjects/inkPot';
-import { POND_HIGHLIGHT } from '../subjects/pond';
-import { paintVignette } from '../subjects/vignette';
-import { paintWritingBrush } from '../subjects/writingBrush';
+import { paintGoose } from '../subjects/birds/goose';
+import { paintQuestionMark } from '../subjects/objects/glyphs';
+import { paintInkPot } from '../subjects/objects/inkPot';
+import { paintWritingBrush } from '../subjects/objects/writingBrush';
+import { POND_HIGHLIGHT } from '../subjects/water/pond';
+import { SHADE } from '../techniques/markStyles';
+import { paintVignette } from '../techniques/vignette';
 
 const PUDDLE =
   '160,448 206,440 256,448 312,446 346,464 312,480 290,498 226,496 176,500 128,484 146,466';

@@ -2,13 +2,13 @@ import { LEAF_PRESSURE, paintStroke } from '../engine/brush';
 import { defineIllustration } from '../engine/illustration';
 import { MALACHITE, SAP_GREEN } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
-import { paintDuckling } from '../subjects/duckling';
-import { paintGoose } from '../subjects/goose';
-import { paintLotusBloom, paintLotusBud } from '../subjects/lotusBloom';
-import { GREEN_LEAF, paintLotusLeaf } from '../subjects/lotusLeaf';
-import { paintLotusStem } from '../subjects/lotusStem';
-import { POND_HIGHLIGHT, POND_WATER } from '../subjects/pond';
-import { paintVignette } from '../subjects/vignette';
+import { paintDuckling } from '../subjects/birds/duckling';
+import { paintGoose } from '../subjects/birds/goose';
+import { paintLotusBloom, paintLotusBud } from '../subjects/plants/lotusBloom';
+import { GREEN_LEAF, paintLotusLeaf } from '../subjects/plants/lotusLeaf';
+import { paintLotusStem } from '../subjects/plants/lotusStem';
+import { POND_HIGHLIGHT, POND_WATER } from '../subjects/water/pond';
+import { paintVignette } from '../techniques/vignette';
 
 const RIPPLES = [
   '150,432 230,470 370,480',

@@ -1,11 +1,11 @@
 import { defineIllustration } from '../engine/illustration';
 import { GAMBOGE, OCHRE, mixPigments } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
-import { paintPoetPortrait } from '../subjects/poetPortrait';
-import { paintStickerDisc } from '../subjects/stickerDisc';
+import { paintPoetPortrait } from '../subjects/people/poetPortrait';
+import { paintBackgroundDisc } from '../techniques/backgroundDisc';
 
 function paintScene(sheet: Sheet): void {
-  const discMask = paintStickerDisc(transformSheet(sheet, { scale: 0.52 }), {
+  const discMask = paintBackgroundDisc(transformSheet(sheet, { scale: 0.52 }), {
     pigment: mixPigments(OCHRE, GAMBOGE, 0.5),
     density: 0.64,
     accentPigment: OCHRE,

@@ -2,10 +2,10 @@ import { paintStroke, paintWash } from '../engine/brush';
 import { defineIllustration } from '../engine/illustration';
 import { GAMBOGE, MALACHITE, SAP_GREEN, VERMILION, mixPigments } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
-import { WHITE_FILL } from '../subjects/animal';
-import { paintGlyph } from '../subjects/glyphs';
-import { paintStickerDisc } from '../subjects/stickerDisc';
-import { paintWritingBrush } from '../subjects/writingBrush';
+import { paintGlyph } from '../subjects/objects/glyphs';
+import { paintWritingBrush } from '../subjects/objects/writingBrush';
+import { paintBackgroundDisc } from '../techniques/backgroundDisc';
+import { WHITE_FILL } from '../techniques/markStyles';
 
 const CELL_EDGES = ['-50,-50 50,-50', '50,-50 50,50', '50,50 -50,50', '-50,50 -50,-50'];
 const RULE = { pigment: VERMILION, pressure: 1, roughness: 0.5 };
@@ -31,7 +31,7 @@ function paintCell(sheet: Sheet): void {
 }
 
 function paintScene(sheet: Sheet): void {
-  paintStickerDisc(transformSheet(sheet, { scale: 0.52 }), {
+  paintBackgroundDisc(transformSheet(sheet, { scale: 0.52 }), {
     pigment: mixPigments(MALACHITE, SAP_GREEN, 0.3),
     density: 0.58,
     accentPigment: MALACHITE,

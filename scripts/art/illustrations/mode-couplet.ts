@@ -10,9 +10,9 @@ import {
   mixPigments,
 } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
-import { paintGlyph, paintQuestionMark, type Glyph } from '../subjects/glyphs';
-import { paintOutlinedShape } from '../subjects/outlinedShape';
-import { paintStickerDisc } from '../subjects/stickerDisc';
+import { paintGlyph, paintQuestionMark, type Glyph } from '../subjects/objects/glyphs';
+import { paintBackgroundDisc } from '../techniques/backgroundDisc';
+import { paintOutlinedShape } from '../techniques/outlinedShape';
 
 const GOLD = { pigment: GAMBOGE, density: 0.4, opacity: 1 };
 const FIRST_LINE: readonly Glyph[] = ['山', '中', '月'];
@@ -42,7 +42,7 @@ function paintScroll(sheet: Sheet): void {
 }
 
 function paintScene(sheet: Sheet): void {
-  paintStickerDisc(transformSheet(sheet, { scale: 0.52 }), {
+  paintBackgroundDisc(transformSheet(sheet, { scale: 0.52 }), {
     pigment: createPigment(78, 136, 196),
     density: 0.46,
     accentPigment: INDIGO,

@@ -12,9 +12,9 @@ import {
   type Pigment,
 } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
-import { WHITE_FILL } from '../subjects/animal';
-import { paintOutlinedShape } from '../subjects/outlinedShape';
-import { paintStickerDisc } from '../subjects/stickerDisc';
+import { paintBackgroundDisc } from '../techniques/backgroundDisc';
+import { WHITE_FILL } from '../techniques/markStyles';
+import { paintOutlinedShape } from '../techniques/outlinedShape';
 
 const BLADE_PIGMENTS = [
   createPigment(78, 136, 196),
@@ -46,7 +46,7 @@ function paintFold(sheet: Sheet, pigment: Pigment): void {
 }
 
 function paintScene(sheet: Sheet): void {
-  paintStickerDisc(transformSheet(sheet, { scale: 0.52 }), {
+  paintBackgroundDisc(transformSheet(sheet, { scale: 0.52 }), {
     pigment: VERMILION,
     density: 0.5,
     accentPigment: VERMILION,

@@ -6,7 +6,7 @@ import { createPigment } from '../engine/pigments';
 import type { Sheet } from '../engine/sheet';
 import { parsePoints, sampleSpline, type Point } from '../engine/spline';
 import type { StrokeOptions } from '../engine/style';
-import { createRidge } from '../subjects/ridge';
+import { createRidge } from '../subjects/landscape/ridge';
 
 const WIDTH = 1170;
 const HEIGHT = 330;

@@ -3,12 +3,12 @@ import { defineIllustration } from '../engine/illustration';
 import { GAMBOGE, MALACHITE, ORANGE, SAP_GREEN, mixPigments } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { parsePoints } from '../engine/spline';
-import { SHADE } from '../subjects/animal';
-import { paintDuckling } from '../subjects/duckling';
-import { paintGoose } from '../subjects/goose';
-import { paintGrassTuft } from '../subjects/grassTuft';
-import { PEACH_PINK, paintPeachBlossom } from '../subjects/peachBlossom';
-import { paintVignette } from '../subjects/vignette';
+import { paintDuckling } from '../subjects/birds/duckling';
+import { paintGoose } from '../subjects/birds/goose';
+import { paintGrassTuft } from '../subjects/plants/grass';
+import { PEACH_PINK, paintPeachBlossom } from '../subjects/trees/peachBlossom';
+import { SHADE } from '../techniques/markStyles';
+import { paintVignette } from '../techniques/vignette';
 
 const BLOSSOMS = [
   { x: 150, y: 110, scale: 0.85, rotation: 0.4, seed: 4 },

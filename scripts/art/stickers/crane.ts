@@ -2,11 +2,11 @@ import { paintStroke } from '../engine/brush';
 import { GAMBOGE, INDIGO, INK, MALACHITE, OCHRE, mixPigments } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { defineSticker } from '../engine/sticker';
-import { paintCrane } from '../subjects/crane';
-import { paintOutlinedShape } from '../subjects/outlinedShape';
-import { paintPeachBlossom } from '../subjects/peachBlossom';
-import { paintStickerDisc } from '../subjects/stickerDisc';
-import { paintTower } from '../subjects/tower';
+import { paintCrane } from '../subjects/birds/crane';
+import { paintTower } from '../subjects/buildings/tower';
+import { paintPeachBlossom } from '../subjects/trees/peachBlossom';
+import { paintBackgroundDisc } from '../techniques/backgroundDisc';
+import { paintOutlinedShape } from '../techniques/outlinedShape';
 
 const AMBER = mixPigments(OCHRE, GAMBOGE, 0.4);
 const CLOUD_LINE = {
@@ -67,7 +67,7 @@ function paintBlossomSprig(sheet: Sheet): void {
 }
 
 function paintSpringSky(sheet: Sheet): void {
-  paintStickerDisc(transformSheet(sheet, { x: 4, y: 14, scale: 1.02 }), {
+  paintBackgroundDisc(transformSheet(sheet, { x: 4, y: 14, scale: 1.02 }), {
     pigment: MALACHITE,
     density: 0.55,
     accentPigment: mixPigments(MALACHITE, INDIGO, 0.4),

@@ -2,10 +2,10 @@ import { paintStroke, paintWash } from '../engine/brush';
 import { GAMBOGE, MALACHITE, SAP_GREEN, mixPigments } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { defineSticker } from '../engine/sticker';
-import { paintDragonfly } from '../subjects/dragonfly';
-import { paintLotusBud } from '../subjects/lotusBloom';
-import { paintPond } from '../subjects/pond';
-import { paintStickerDisc } from '../subjects/stickerDisc';
+import { paintDragonfly } from '../subjects/animals/dragonfly';
+import { paintLotusBud } from '../subjects/plants/lotusBloom';
+import { paintPond } from '../subjects/water/pond';
+import { paintBackgroundDisc } from '../techniques/backgroundDisc';
 
 const LILY_PAD =
   '-86,250 -86,250 10,236 10,236 -40,214 -130,212 -196,236 -160,272 -60,282 16,264 16,264';
@@ -15,7 +15,7 @@ const LEGS = [
 ];
 
 function paintBackground(sheet: Sheet): void {
-  paintStickerDisc(sheet, {
+  paintBackgroundDisc(sheet, {
     pigment: mixPigments(GAMBOGE, SAP_GREEN, 0.4),
     density: 0.44,
     accentPigment: SAP_GREEN,

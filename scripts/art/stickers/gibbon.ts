@@ -2,10 +2,10 @@ import { LEAF_PRESSURE, paintDot, paintStroke } from '../engine/brush';
 import { GAMBOGE, MALACHITE, ORANGE, ROUGE, SAP_GREEN, mixPigments } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { defineSticker } from '../engine/sticker';
-import { paintGibbon } from '../subjects/gibbon';
-import { paintOutlinedShape } from '../subjects/outlinedShape';
-import { paintPerch } from '../subjects/perch';
-import { paintStickerDisc } from '../subjects/stickerDisc';
+import { paintGibbon } from '../subjects/animals/gibbon';
+import { paintPerch } from '../subjects/trees/perch';
+import { paintBackgroundDisc } from '../techniques/backgroundDisc';
+import { paintOutlinedShape } from '../techniques/outlinedShape';
 
 const LEAVES = [
   { x: -104, y: -266, rotation: 3.3 },
@@ -42,7 +42,7 @@ function paintPeach(sheet: Sheet): void {
 }
 
 function paintDawn(sheet: Sheet): void {
-  paintStickerDisc(transformSheet(sheet, { x: 10, y: 8, scale: 1.04 }), {
+  paintBackgroundDisc(transformSheet(sheet, { x: 10, y: 8, scale: 1.04 }), {
     pigment: mixPigments(ORANGE, GAMBOGE, 0.15),
     density: 0.42,
     accentPigment: ORANGE,

@@ -2,9 +2,9 @@ import { LEAF_PRESSURE, paintDot, paintStroke } from '../engine/brush';
 import { MALACHITE, SAP_GREEN } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { defineSticker } from '../engine/sticker';
-import { paintKoi } from '../subjects/koi';
-import { paintPeachBlossom } from '../subjects/peachBlossom';
-import { POND_HIGHLIGHT, POND_WATER } from '../subjects/pond';
+import { paintKoi } from '../subjects/animals/koi';
+import { paintPeachBlossom } from '../subjects/trees/peachBlossom';
+import { POND_HIGHLIGHT, POND_WATER } from '../subjects/water/pond';
 
 const BLOSSOMS = [
   { x: -138, y: 146, scale: 1.6, rotation: 0.3, seed: 4 },

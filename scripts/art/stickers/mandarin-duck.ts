@@ -1,13 +1,13 @@
 import { ROUGE } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { defineSticker } from '../engine/sticker';
-import { paintMandarinDuck } from '../subjects/mandarinDuck';
-import { paintPeachBlossom } from '../subjects/peachBlossom';
-import { paintSandPatch } from '../subjects/sandPatch';
-import { paintStickerDisc } from '../subjects/stickerDisc';
+import { paintMandarinDuck } from '../subjects/birds/mandarinDuck';
+import { paintSandPatch } from '../subjects/landscape/sandPatch';
+import { paintPeachBlossom } from '../subjects/trees/peachBlossom';
+import { paintBackgroundDisc } from '../techniques/backgroundDisc';
 
 function paintWarmSand(sheet: Sheet): void {
-  paintStickerDisc(transformSheet(sheet, { x: 22, y: -36 }), {
+  paintBackgroundDisc(transformSheet(sheet, { x: 22, y: -36 }), {
     pigment: ROUGE,
     density: 0.2,
     accentPigment: ROUGE,

@@ -2,8 +2,8 @@ import { paintStroke, paintWash } from '../engine/brush';
 import { GAMBOGE, INDIGO, MALACHITE, ORANGE, mixPigments } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { defineSticker } from '../engine/sticker';
-import { paintRabbit } from '../subjects/rabbit';
-import { paintStickerDisc } from '../subjects/stickerDisc';
+import { paintRabbit } from '../subjects/animals/rabbit';
+import { paintBackgroundDisc } from '../techniques/backgroundDisc';
 
 const CLOUD_LOBES = [
   '-196,166 -192,128 -156,112 -124,130',
@@ -50,7 +50,7 @@ function paintCloud(sheet: Sheet): void {
 }
 
 function paintBackground(sheet: Sheet): void {
-  paintStickerDisc(transformSheet(sheet, { x: 20, y: -10, scale: 0.82 }), {
+  paintBackgroundDisc(transformSheet(sheet, { x: 20, y: -10, scale: 0.82 }), {
     pigment: GAMBOGE,
     density: 0.66,
     accentPigment: ORANGE,

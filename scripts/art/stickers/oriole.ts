@@ -3,9 +3,9 @@ import { INK, MALACHITE, SAP_GREEN, createPigment, mixPigments } from '../engine
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { parsePoints, sampleSpline } from '../engine/spline';
 import { defineSticker } from '../engine/sticker';
-import { paintOriole } from '../subjects/oriole';
-import { paintPerch } from '../subjects/perch';
-import { paintStickerDisc } from '../subjects/stickerDisc';
+import { paintOriole } from '../subjects/birds/oriole';
+import { paintPerch } from '../subjects/trees/perch';
+import { paintBackgroundDisc } from '../techniques/backgroundDisc';
 
 const LILAC = createPigment(156, 124, 190);
 const WILLOW_SHOOTS = [
@@ -42,7 +42,7 @@ function paintWillowShoot(sheet: Sheet, stem: string): void {
 }
 
 function paintWillow(sheet: Sheet): void {
-  paintStickerDisc(transformSheet(sheet, { x: 6, y: 4, scale: 1.02 }), {
+  paintBackgroundDisc(transformSheet(sheet, { x: 6, y: 4, scale: 1.02 }), {
     pigment: LILAC,
     density: 0.4,
     accentPigment: LILAC,

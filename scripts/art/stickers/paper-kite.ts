@@ -2,16 +2,16 @@ import { paintStroke, paintWash } from '../engine/brush';
 import { OCHRE, VERMILION, createPigment } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { defineSticker } from '../engine/sticker';
-import { WHITE_FILL } from '../subjects/animal';
-import { paintKite, paintKiteString } from '../subjects/kite';
-import { paintStickerDisc } from '../subjects/stickerDisc';
+import { paintKite, paintKiteString } from '../subjects/objects/kite';
+import { paintBackgroundDisc } from '../techniques/backgroundDisc';
+import { WHITE_FILL } from '../techniques/markStyles';
 
 const SKY_BLUE = createPigment(96, 176, 228);
 const CLOUD =
   '-84,22 -88,-4 -56,-16 -56,-16 -36,-46 4,-44 20,-20 20,-20 50,-24 66,-2 66,-2 96,6 84,26 0,30';
 
 function paintBackground(sheet: Sheet): void {
-  paintStickerDisc(sheet, { pigment: SKY_BLUE, density: 0.46, accentPigment: SKY_BLUE });
+  paintBackgroundDisc(sheet, { pigment: SKY_BLUE, density: 0.46, accentPigment: SKY_BLUE });
   for (const transform of [
     { x: -196, y: 36, scale: 0.62 },
     { x: 184, y: 30, scale: 0.74 },

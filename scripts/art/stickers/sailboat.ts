@@ -2,10 +2,10 @@ import { LEAF_PRESSURE, paintDot, paintStroke, paintWash } from '../engine/brush
 import { GAMBOGE, INDIGO, MALACHITE, VERMILION, mixPigments } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { defineSticker } from '../engine/sticker';
-import { WHITE_FILL } from '../subjects/animal';
-import { paintOutlinedShape } from '../subjects/outlinedShape';
-import { paintSailboat } from '../subjects/sailboat';
-import { paintStickerDisc } from '../subjects/stickerDisc';
+import { paintSailboat } from '../subjects/boats/sailboat';
+import { paintBackgroundDisc } from '../techniques/backgroundDisc';
+import { WHITE_FILL } from '../techniques/markStyles';
+import { paintOutlinedShape } from '../techniques/outlinedShape';
 
 const RIVER = {
   pigment: mixPigments(INDIGO, MALACHITE, 0.3),
@@ -42,7 +42,7 @@ function paintWave(sheet: Sheet): void {
 }
 
 function paintSunrise(sheet: Sheet): void {
-  const mask = paintStickerDisc(transformSheet(sheet, { x: 6, y: -14 }), {
+  const mask = paintBackgroundDisc(transformSheet(sheet, { x: 6, y: -14 }), {
     pigment: VERMILION,
     density: 0.55,
     accentPigment: VERMILION,

@@ -1,15 +1,15 @@
 import { ORANGE, ROUGE, mixPigments } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { defineSticker } from '../engine/sticker';
-import { paintDuckling } from '../subjects/duckling';
-import { paintGoose } from '../subjects/goose';
-import { paintLeafHat } from '../subjects/leafHat';
-import { paintPond } from '../subjects/pond';
-import { paintStickerDisc } from '../subjects/stickerDisc';
+import { paintDuckling } from '../subjects/birds/duckling';
+import { paintGoose } from '../subjects/birds/goose';
+import { paintLeafHat } from '../subjects/objects/leafHat';
+import { paintPond } from '../subjects/water/pond';
+import { paintBackgroundDisc } from '../techniques/backgroundDisc';
 
 function paintBackground(sheet: Sheet): void {
   const pink = mixPigments(ROUGE, ORANGE, 0.45);
-  paintStickerDisc(transformSheet(sheet, { x: 8, y: -170, scale: 0.85 }), {
+  paintBackgroundDisc(transformSheet(sheet, { x: 8, y: -170, scale: 0.85 }), {
     pigment: pink,
     density: 0.3,
     accentPigment: ROUGE,

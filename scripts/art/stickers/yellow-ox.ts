@@ -2,12 +2,12 @@ import { paintStroke, paintWash } from '../engine/brush';
 import { MALACHITE, SAP_GREEN } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { defineSticker } from '../engine/sticker';
-import { paintGrassTuft } from '../subjects/grassTuft';
-import { paintOx } from '../subjects/ox';
-import { paintStickerDisc } from '../subjects/stickerDisc';
+import { paintOx } from '../subjects/animals/ox';
+import { paintGrassTuft } from '../subjects/plants/grass';
+import { paintBackgroundDisc } from '../techniques/backgroundDisc';
 
 function paintMeadow(sheet: Sheet): void {
-  paintStickerDisc(transformSheet(sheet, { x: 10, y: -246 }), {
+  paintBackgroundDisc(transformSheet(sheet, { x: 10, y: -246 }), {
     pigment: SAP_GREEN,
     density: 0.5,
     accentPigment: MALACHITE,

@@ -5,9 +5,10 @@ import modeBlank from '../../assets/illustrations/mode-blank.webp';
 import modeCouplet from '../../assets/illustrations/mode-couplet.webp';
 import modeMixed from '../../assets/illustrations/mode-mixed.webp';
 import pageHills from '../../assets/illustrations/page-hills.webp';
+import paperFibres from '../../assets/illustrations/paper-fibres.webp';
 import roundResult from '../../assets/illustrations/round-result.webp';
 
-export const illustrations = { errorRecovery, mistakesEmpty, pageHills, roundResult };
+export const illustrations = { errorRecovery, mistakesEmpty, pageHills, paperFibres, roundResult };
 
 export const modeIllustrations = {
   couplet: modeCouplet,

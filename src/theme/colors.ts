@@ -41,7 +41,7 @@ export const themeColors = {
   tag: palette.indigoTint,
   pressed: palette.paperShade,
   scrollMount: palette.indigoPale,
-  scrim: applyOpacity(palette.night, 0.6),
+  scrim: applyOpacity(palette.night, 0.75),
   /** Opaque enough for 7:1 verse contrast over black paint. */
   verseWash: applyOpacity(palette.paper, 0.88),
 

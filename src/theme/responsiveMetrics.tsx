@@ -1,6 +1,7 @@
 import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, type ScaledSize } from 'react-native';
 import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
+import { touchTargetSizes } from './tokens';
 
 const WIDE_SCREEN_BREAKPOINT = 768;
 const SHORT_SCREEN_BREAKPOINT = 720;
@@ -16,6 +17,8 @@ type ResponsiveMetrics = {
   isFontLarge: boolean;
   /** Selects one of three values for a size: short phones, other phones and tablets. */
   sizeClass: 'compact' | 'regular' | 'wide';
+  /** The height of the buttons in a footer. */
+  buttonHeight: number;
   contentWidth: number;
   /** Horizontal padding that centres `contentWidth` in the window. */
   contentInset: number;
@@ -36,13 +39,15 @@ function computeMetrics(
 ): ResponsiveMetrics {
   const padding = (width >= WIDE_SCREEN_BREAKPOINT ? 24 : 16) + Math.max(insets.left, insets.right);
   const contentWidth = Math.min(width - 2 * padding, MAX_CONTENT_WIDTH);
+  const sizeClass = getSizeClass(width, height);
 
   return {
     windowWidth: width,
     windowHeight: height,
     fontScale,
     isFontLarge: fontScale > LARGE_FONT_SCALE,
-    sizeClass: getSizeClass(width, height),
+    sizeClass,
+    buttonHeight: sizeClass === 'wide' ? touchTargetSizes.widePrimary : touchTargetSizes.primary,
     contentWidth,
     contentInset: (width - contentWidth) / 2,
     shoreWidth: Math.min(width - 2 * padding, MAX_SHORE_WIDTH),

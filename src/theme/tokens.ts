@@ -5,7 +5,7 @@ export const OUTLINE_WIDTH = 2;
 
 export const borderRadii = { small: 5, card: 8, pill: 999 };
 
-export const touchTargetSizes = { minimum: 48, primary: 56 };
+export const touchTargetSizes = { minimum: 48, primary: 56, widePrimary: 72 };
 
 export const cardStyles = {
   resting: {

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useResponsiveMetrics } from '../../theme/responsiveMetrics';
 import { touchTargetSizes } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { buttonAppearances, type ButtonVariant } from './buttonAppearances';
@@ -29,13 +30,20 @@ export function ActionButton({
   onPress,
 }: Props): ReactElement {
   const { cardStyle, contentColor } = buttonAppearances[isDisabled ? 'disabled' : variant];
+  const { buttonHeight } = useResponsiveMetrics();
 
   return (
     <PressableCard
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, isCompact && styles.compact, isFlexible && styles.flexible, cardStyle]}
+      style={[
+        styles.button,
+        { minHeight: buttonHeight },
+        isCompact && styles.compact,
+        isFlexible && styles.flexible,
+        cardStyle,
+      ]}
     >
       {Icon && <Icon size={22} color={contentColor} fill={isIconFilled ? contentColor : 'none'} />}
       <AppText
@@ -43,6 +51,8 @@ export function ActionButton({
         color={contentColor}
         isCentered
         isInFixedArea
+        numberOfLines={1}
+        adjustsFontSizeToFit
         style={styles.label}
       >
         {label}
@@ -53,14 +63,13 @@ export function ActionButton({
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: touchTargetSizes.primary,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
     paddingHorizontal: 8,
   },
-  compact: { minHeight: touchTargetSizes.minimum, gap: 5 },
+  compact: { minHeight: touchTargetSizes.minimum, flexShrink: 1, gap: 5, paddingHorizontal: 10 },
   flexible: { flexGrow: 1, flexShrink: 1 },
   label: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useResponsiveMetrics } from '../../theme/responsiveMetrics';
 import { touchTargetSizes } from '../../theme/tokens';
 import { buttonAppearances, type ButtonVariant } from './buttonAppearances';
 import { PressableCard } from './PressableCard';
@@ -26,13 +27,15 @@ export function IconButton({
   onPress,
 }: Props): ReactElement {
   const { cardStyle, contentColor } = buttonAppearances[isDisabled ? 'disabled' : variant];
+  const { buttonHeight } = useResponsiveMetrics();
+  const size = isCompact ? touchTargetSizes.minimum : buttonHeight;
 
   return (
     <PressableCard
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, isCompact && styles.compact, cardStyle]}
+      style={[styles.button, { width: size, height: size }, cardStyle]}
     >
       <Icon size={24} color={contentColor} fill={isIconFilled ? contentColor : 'none'} />
     </PressableCard>
@@ -40,11 +43,5 @@ export function IconButton({
 }
 
 const styles = StyleSheet.create({
-  button: {
-    width: touchTargetSizes.primary,
-    height: touchTargetSizes.primary,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  compact: { width: touchTargetSizes.minimum, height: touchTargetSizes.minimum },
+  button: { alignItems: 'center', justifyContent: 'center' },
 });

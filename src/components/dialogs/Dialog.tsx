@@ -26,7 +26,8 @@ export function Dialog({ children, onDismiss }: Props): ReactElement {
           { paddingTop: topInset, paddingBottom: bottomInset },
         ]}
       >
-        <OutlinedCard onAccessibilityEscape={onDismiss} style={styles.card}>
+        {/* View flattening would detach the children from the escape handler. */}
+        <OutlinedCard collapsable={false} onAccessibilityEscape={onDismiss} style={styles.card}>
           {children}
         </OutlinedCard>
       </ScrollView>

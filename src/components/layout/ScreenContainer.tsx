@@ -18,6 +18,13 @@ export function ScreenContainer({ children }: Props): ReactElement {
       <StatusBar style="dark" />
       <Image
         aria-hidden
+        source={illustrations.paperFibres}
+        fadeDuration={0}
+        style={styles.fibres}
+      />
+      <Image
+        fadeDuration={0}
+        aria-hidden
         source={illustrations.pageHills}
         style={[styles.hills, { width: windowWidth, height: windowWidth / HILLS_ASPECT_RATIO }]}
       />
@@ -28,5 +35,6 @@ export function ScreenContainer({ children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: themeColors.page },
+  fibres: { position: 'absolute', width: '100%', height: '100%' },
   hills: { position: 'absolute', bottom: 0 },
 });

@@ -2,12 +2,18 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useResponsiveMetrics } from '../../theme/responsiveMetrics';
 
+/** Keeps buttons from stretching across a tablet. */
+const MAX_WIDTH = 560;
+
 type Props = { children: ReactNode };
 
 export function ScreenFooter({ children }: Props): ReactElement {
-  const { bottomInset, contentInset } = useResponsiveMetrics();
+  const { bottomInset, contentWidth } = useResponsiveMetrics();
   return (
-    <View style={[styles.footer, { paddingBottom: bottomInset, paddingHorizontal: contentInset }]}>
+    <View
+      testID="screen-footer"
+      style={[styles.footer, { paddingBottom: bottomInset, width: contentWidth }]}
+    >
       {children}
     </View>
   );
@@ -18,6 +24,6 @@ export function ButtonRow({ children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingTop: 6, gap: 8 },
+  footer: { alignSelf: 'center', maxWidth: MAX_WIDTH, paddingTop: 6, gap: 8 },
   buttonRow: { flexDirection: 'row', gap: 12 },
 });

@@ -32,7 +32,10 @@ export function ScreenHeader({
   const { topInset, contentInset } = useResponsiveMetrics();
 
   return (
-    <View style={[styles.header, { paddingTop: topInset, paddingHorizontal: contentInset }]}>
+    <View
+      testID="screen-header"
+      style={[styles.header, { paddingTop: topInset, paddingHorizontal: contentInset }]}
+    >
       <IconButton
         label={backLabel ?? strings.common.back}
         icon={backIcon}

@@ -1,29 +1,31 @@
-import { touchTargetSizes } from '../../theme/tokens';
 import { useResponsiveMetrics } from '../../theme/responsiveMetrics';
+import { HEADER_HEIGHT } from './ScreenHeader';
 
 const BACKDROP_ASPECT_RATIO = 1170 / 2532;
 /** Fractions of a backdrop's height: it is pale down to the first; its subject ends at the second. */
 const PALE_AREA_END = 0.66;
-const SUBJECT_END = 0.88;
+const SUBJECT_END = 0.87;
 
 type BackdropLayout = {
   frame: { top: number; left: number; width: number; height: number };
-  /** The window coordinate below which text needs a wash behind it. */
-  paleAreaBottom: number;
+  /** The height below the header in which text is legible directly on the painting. */
+  paleAreaHeight: number;
+  subjectHeight: number;
 };
 
 /** Covers the window and crops the painting so that its subject stays above the footer. */
 export function useBackdropLayout(): BackdropLayout {
-  const { windowWidth, windowHeight, bottomInset } = useResponsiveMetrics();
+  const { windowWidth, windowHeight, topInset, bottomInset, buttonHeight } = useResponsiveMetrics();
   const height = Math.max(windowHeight, windowWidth / BACKDROP_ASPECT_RATIO);
   const width = height * BACKDROP_ASPECT_RATIO;
 
-  const footerTop = windowHeight - bottomInset - touchTargetSizes.primary;
+  const footerTop = windowHeight - bottomInset - buttonHeight;
   const preferredTop = footerTop - height * SUBJECT_END;
   const top = Math.min(0, Math.max(windowHeight - height, preferredTop));
 
   return {
     frame: { top, left: (windowWidth - width) / 2, width, height },
-    paleAreaBottom: top + height * PALE_AREA_END,
+    paleAreaHeight: Math.floor(top + height * PALE_AREA_END - topInset - HEADER_HEIGHT),
+    subjectHeight: height * (SUBJECT_END - PALE_AREA_END),
   };
 }

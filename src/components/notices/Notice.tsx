@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
   notice: {
     alignSelf: 'center',
     maxWidth: '100%',
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -6,20 +6,26 @@ import { themeColors } from '../../theme/colors';
 import { getCellMetrics } from './cellMetrics';
 import { WritingGrid } from './WritingGrid';
 
-/** These keep the size of a text box that shows nothing. */
+/** Keeps the height of a text box that shows nothing. */
 const NO_BREAK_SPACE = '\u00a0';
 
-type Props = {
+export type CharacterCellProps = {
   cell: PhraseCell;
   /** Callers fit `size` to the available width, so the system font scale does not apply again. */
   size: number;
   color?: string;
+  /** Shows an empty writing grid instead of the character and its syllable. */
+  isHidden?: boolean;
 };
 
-/** One character under its syllable. A blank is an empty writing grid. */
-export function CharacterCell({ cell, size, color }: Props): ReactElement {
+/** One character under its syllable. */
+export function CharacterCell({
+  cell,
+  size,
+  color,
+  isHidden = false,
+}: CharacterCellProps): ReactElement {
   const { pinyinSize, cellWidth, punctuationWidth } = getCellMetrics(size);
-  const isBlank = cell.character === BLANK;
   const characterStyle = [styles.text, { fontSize: size, color: color ?? themeColors.text }];
   const pinyinStyle = [styles.pinyin, { fontSize: pinyinSize, color: color ?? themeColors.pinyin }];
   // A full-width mark is mostly empty space, which this margin removes.
@@ -34,12 +40,15 @@ export function CharacterCell({ cell, size, color }: Props): ReactElement {
       )}
       <View testID="character-cell" style={[styles.column, { minWidth: cellWidth }]}>
         <Text allowFontScaling={false} style={pinyinStyle}>
-          {isBlank ? NO_BREAK_SPACE : cell.syllable}
+          {isHidden || cell.character === BLANK ? NO_BREAK_SPACE : cell.syllable}
         </Text>
-        <Text allowFontScaling={false} style={characterStyle}>
-          {isBlank ? NO_BREAK_SPACE : cell.character}
+        <Text
+          allowFontScaling={false}
+          style={[characterStyle, cell.character === BLANK && styles.blank]}
+        >
+          {isHidden ? NO_BREAK_SPACE : cell.character}
         </Text>
-        {isBlank && <WritingGrid size={Math.round(size * 1.16)} />}
+        {isHidden && <WritingGrid size={Math.round(size * 1.16)} />}
       </View>
       {cell.suffix !== '' && (
         <Text
@@ -57,6 +66,7 @@ const styles = StyleSheet.create({
   cell: { flexDirection: 'row', alignItems: 'flex-end' },
   column: { alignItems: 'center' },
   text: { fontFamily: FONT_FAMILY, includeFontPadding: false },
+  blank: { color: themeColors.primary },
   // No lineHeight: Android clips tone marks when it is below the font's natural height.
   pinyin: { fontFamily: FONT_FAMILY, paddingHorizontal: 1.5 },
 });

@@ -13,10 +13,10 @@ import { Seal } from '../Seal';
 import { fitCharacterSize } from './cellMetrics';
 import { PinyinText } from './PinyinText';
 
-const SIZES = {
-  compact: { title: 24, byline: 15 },
-  regular: { title: 30, byline: 17 },
-  wide: { title: 40, byline: 22 },
+const HEADING_METRICS = {
+  compact: { maxTitleSize: 25, bylineSize: 15, gap: 1 },
+  regular: { maxTitleSize: 30, bylineSize: 18, gap: 5 },
+  wide: { maxTitleSize: 42, bylineSize: 24, gap: 5 },
 };
 
 type Props = { poem: Poem };
@@ -25,26 +25,44 @@ export const PoemHeading = memo(function PoemHeading({ poem }: Props): ReactElem
   const { locale } = useServices();
   const { sizeClass, contentWidth } = useResponsiveMetrics();
   const hasSeal = useProgressStore((state) => isKnownByHeart(state.recitations.get(poem.id)));
-  const sizes = SIZES[sizeClass];
-  const titleSize = fitCharacterSize(poem.title.length, contentWidth * 0.9, sizes.title);
+  const { maxTitleSize, bylineSize, gap } = HEADING_METRICS[sizeClass];
+  // One spare cell absorbs syllables that are wider than their characters.
+  const titleSize = fitCharacterSize(poem.title.length + 1, contentWidth, maxTitleSize);
 
   return (
-    <View style={styles.heading}>
-      <PinyinText testID="poem-title" phrase={getTitlePhrase(poem)} size={titleSize} isCentered />
+    <View style={[styles.heading, { gap, paddingVertical: gap }]}>
+      <View style={[sizeClass === 'compact' ? styles.inline : styles.stacked, { rowGap: gap }]}>
+        <PinyinText
+          testID="poem-title"
+          phrase={getTitlePhrase(poem)}
+          size={titleSize}
+          color={themeColors.text}
+          isCentered
+        />
+        <View style={styles.byline}>
+          <PinyinText phrase={getBylinePhrase(poem)} size={bylineSize} color={themeColors.text} />
+          {hasSeal && <Seal size={bylineSize * 1.9} />}
+        </View>
+      </View>
       {locale === 'en' && (
-        <AppText variant="caption" color={themeColors.pinyin} isCentered>
+        <AppText variant="caption" isCentered>
           {meanings.poems[poem.id].englishTitle}
         </AppText>
       )}
-      <View style={styles.byline}>
-        <PinyinText phrase={getBylinePhrase(poem)} size={sizes.byline} />
-        {hasSeal && <Seal size={sizes.byline * 1.9} />}
-      </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  heading: { gap: 2, paddingBottom: 4 },
-  byline: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 10 },
+  heading: { alignSelf: 'stretch', paddingHorizontal: 8 },
+  stacked: { alignItems: 'center' },
+  // On a short screen the byline shares the title's row, which leaves room for the painting.
+  inline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    columnGap: 14,
+  },
+  byline: { flexDirection: 'row', alignItems: 'center', gap: 8 },
 });

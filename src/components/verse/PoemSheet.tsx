@@ -1,12 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { Poem } from '../../content/types';
-import { themeColors } from '../../theme/colors';
-import { useResponsiveMetrics } from '../../theme/responsiveMetrics';
-import { HEADER_HEIGHT } from '../layout/ScreenHeader';
 import { useBackdropLayout } from '../layout/useBackdropLayout';
 import { useFollowScroll } from '../layout/useFollowScroll';
 import { PoemHeading } from './PoemHeading';
+import { VerseWash } from './VerseWash';
 
 type Props = {
   poem: Poem;
@@ -24,13 +22,12 @@ export function PoemSheet({
   renderLine,
   onBackgroundPress,
 }: Props): ReactElement {
-  const { topInset, contentWidth } = useResponsiveMetrics();
-  const { paleAreaBottom } = useBackdropLayout();
+  const { paleAreaHeight, subjectHeight } = useBackdropLayout();
   const { scrollViewRef, recordViewportLayout, recordRowLayout } = useFollowScroll(activeLineIndex);
   const [isOverDarkPaint, setIsOverDarkPaint] = useState(false);
 
   function handleTextLayout({ nativeEvent }: LayoutChangeEvent): void {
-    setIsOverDarkPaint(topInset + HEADER_HEIGHT + nativeEvent.layout.height > paleAreaBottom);
+    setIsOverDarkPaint(Math.floor(nativeEvent.layout.height) > paleAreaHeight);
   }
 
   return (
@@ -38,20 +35,22 @@ export function PoemSheet({
       ref={scrollViewRef}
       onLayout={recordViewportLayout}
       alwaysBounceVertical={false}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={styles.fill}
     >
       <Pressable
         accessible={false}
         tabIndex={-1}
         testID="poem-background"
         onPress={onBackgroundPress}
-        style={styles.background}
+        // The padding lets the end of a long poem scroll clear of the painting's subject.
+        style={[styles.fill, isOverDarkPaint && { paddingBottom: subjectHeight }]}
       >
         <View
           testID="poem-text"
           onLayout={handleTextLayout}
-          style={[{ width: contentWidth }, isOverDarkPaint && styles.wash]}
+          style={[styles.text, { minHeight: paleAreaHeight }]}
         >
+          {isOverDarkPaint && <VerseWash top={paleAreaHeight} />}
           <PoemHeading poem={poem} />
           {poem.lines.map((_, lineIndex) => (
             <View key={lineIndex} onLayout={(event) => recordRowLayout(lineIndex, event)}>
@@ -65,10 +64,6 @@ export function PoemSheet({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-  background: { flexGrow: 1, alignItems: 'center', paddingBottom: 20 },
-  wash: {
-    backgroundColor: themeColors.verseWash,
-    boxShadow: `0px 0px 18px 14px ${themeColors.verseWash}`,
-  },
+  fill: { flexGrow: 1 },
+  text: { alignItems: 'center', justifyContent: 'space-evenly' },
 });

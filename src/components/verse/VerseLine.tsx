@@ -1,34 +1,28 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getPunctuatedLinePhrases, splitIntoCells, type PhraseCell } from '../../content/phrase';
+import { getPunctuatedLinePhrases, splitIntoCells } from '../../content/phrase';
 import type { Poem } from '../../content/types';
+import { themeColors } from '../../theme/colors';
 import { touchTargetSizes } from '../../theme/tokens';
 import { useResponsiveMetrics } from '../../theme/responsiveMetrics';
 import { TapTarget } from '../controls/TapTarget';
-import { fitCharacterSize } from './cellMetrics';
-import { CharacterCell } from './CharacterCell';
+import { CharacterCell, type CharacterCellProps } from './CharacterCell';
 import { LineHighlight } from './LineHighlight';
-
-const LINE_METRICS = {
-  compact: { maxSize: 34, paddingVertical: 1 },
-  regular: { maxSize: 44, paddingVertical: 5 },
-  wide: { maxSize: 56, paddingVertical: 7 },
-};
+import { useVerseSize } from './useVerseSize';
 
 type Props = {
   poem: Poem;
   lineIndex: number;
   isHighlighted: boolean;
-  renderCell?(cell: PhraseCell, cellIndex: number, size: number): ReactElement;
+  renderCell?(cellProps: CharacterCellProps, cellIndex: number): ReactElement;
   /** Makes the line one button, named with its whole text. */
   onPress?(): void;
 };
 
-function renderPlainCell(cell: PhraseCell, _: number, size: number): ReactElement {
-  return <CharacterCell cell={cell} size={size} />;
+function renderPlainCell(cellProps: CharacterCellProps): ReactElement {
+  return <CharacterCell {...cellProps} />;
 }
 
-/** One line of `poem`, at the size at which the poem's longest line fills the screen's width. */
 export function VerseLine({
   poem,
   lineIndex,
@@ -36,17 +30,17 @@ export function VerseLine({
   renderCell = renderPlainCell,
   onPress,
 }: Props): ReactElement {
-  const { contentWidth, sizeClass, fontScale } = useResponsiveMetrics();
-  const { maxSize, paddingVertical } = LINE_METRICS[sizeClass];
-  const maxCellCount = Math.max(...poem.lines.map((line) => line.length));
-  const size = fitCharacterSize(maxCellCount, contentWidth, maxSize * fontScale);
+  const { contentWidth, sizeClass } = useResponsiveMetrics();
+  const size = useVerseSize(poem);
   const phrase = getPunctuatedLinePhrases(poem)[lineIndex];
 
   const content = (
-    <View style={[styles.line, { paddingVertical }]}>
+    <View style={[styles.line, { width: contentWidth }, sizeClass !== 'compact' && styles.padded]}>
       {isHighlighted && <LineHighlight />}
       {splitIntoCells(phrase).map((cell, cellIndex) => (
-        <Fragment key={cellIndex}>{renderCell(cell, cellIndex, size)}</Fragment>
+        <Fragment key={cellIndex}>
+          {renderCell({ cell, size, color: themeColors.text }, cellIndex)}
+        </Fragment>
       ))}
     </View>
   );
@@ -67,5 +61,6 @@ export function VerseLine({
 
 const styles = StyleSheet.create({
   line: { minHeight: touchTargetSizes.minimum, flexDirection: 'row', justifyContent: 'center' },
+  padded: { paddingVertical: 3 },
   pressed: { opacity: 0.6 },
 });

@@ -26,7 +26,10 @@ export function LabelledAnswer({ verdict, phrase }: Props): ReactElement {
   const flexBasis = Math.max(3, phrase.text.length) * FLEX_BASIS_PER_CHARACTER;
 
   return (
-    <View style={[styles.answer, { flexBasis, backgroundColor: fill }]}>
+    <View
+      testID={`${verdict}-answer`}
+      style={[styles.answer, { flexBasis, backgroundColor: fill }]}
+    >
       <View style={styles.labelRow}>
         <AnswerBadge verdict={verdict} />
         <AppText variant="footnote" color={text} style={styles.label}>

@@ -1,13 +1,9 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { ActionButton } from '../../components/controls/ActionButton';
-import { ListenButton } from '../../components/controls/ListenButton';
+import { StyleSheet } from 'react-native';
 import { ScreenContainer } from '../../components/layout/ScreenContainer';
-import { ButtonRow, ScreenFooter } from '../../components/layout/ScreenFooter';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { FallingPetals } from '../../components/motion/FallingPetals';
-import { StatusNotices } from '../../components/notices/StatusNotices';
+import { useAnnouncement } from '../../components/notices/useAnnouncement';
 import type { SpokenPhrase } from '../../content/phrase';
 import { getCurrentAnswer, isCorrectOption } from '../../domain/round';
 import type { ScreenProps } from '../../navigation/types';
@@ -17,13 +13,15 @@ import { useRoundStore } from '../../state/stores';
 import { useSpeechPlayer } from '../../state/useSpeechPlayer';
 import { AnswerOptions } from './components/AnswerOptions';
 import { QuestionPanel } from './components/QuestionPanel';
+import { QuizFooter } from './components/QuizFooter';
 import { QuizHeader } from './components/QuizHeader';
+import { formatAnswerAnnouncement } from './formatAnswerAnnouncement';
 import { createQuestionUtterances, createSolutionUtterance } from './questionSpeech';
 import { useRoundStickers } from './useRoundStickers';
 
 export function QuizScreen({ navigation }: ScreenProps<'Quiz'>): ReactElement {
   const { chime } = useServices();
-  const { quiz } = useStrings();
+  const strings = useStrings();
   const player = useSpeechPlayer();
   const round = useRoundStore(selectRound);
   const chooseOption = useRoundStore((state) => state.chooseOption);
@@ -37,6 +35,7 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>): ReactElement {
   const answer = getCurrentAnswer(round);
   const newSticker = answer && stickers.at(shownStickerCount);
 
+  useAnnouncement(answer && formatAnswerAnnouncement(answer, newSticker, strings));
   useEffect(() => navigation.addListener('beforeRemove', leaveRound), [navigation, leaveRound]);
 
   function handleListen(): void {
@@ -46,12 +45,8 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>): ReactElement {
   }
 
   function handleOptionPress(option: SpokenPhrase): void {
-    const isCorrect = isCorrectOption(question, option);
     void chooseOption(option);
-    chime.play(isCorrect ? 'correct' : 'incorrect');
-    AccessibilityInfo.announceForAccessibility(
-      isCorrect ? quiz.correctFeedback : quiz.formatCorrection(question.correct.text),
-    );
+    chime.play(isCorrectOption(question, option) ? 'correct' : 'incorrect');
     // A child who listens to the questions also needs to hear their solutions.
     if (hasListened) player.startSpeech(createSolutionUtterance(question));
   }
@@ -79,21 +74,12 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>): ReactElement {
           onOptionPress={handleOptionPress}
         />
       </ScreenScrollView>
-      <ScreenFooter>
-        <StatusNotices isVoiceMissing={player.isVoiceMissing} />
-        <ButtonRow>
-          <ListenButton player={player} isIconOnly={answer !== undefined} onListen={handleListen} />
-          {answer && (
-            <ActionButton
-              label={quiz.next}
-              icon={ArrowRight}
-              variant="primary"
-              isFlexible
-              onPress={handleNext}
-            />
-          )}
-        </ButtonRow>
-      </ScreenFooter>
+      <QuizFooter
+        player={player}
+        isAnswered={answer !== undefined}
+        onListen={handleListen}
+        onNext={handleNext}
+      />
       {newSticker && <FallingPetals />}
     </ScreenContainer>
   );

@@ -41,9 +41,9 @@ export const FadingLine = memo(function FadingLine({
       lineIndex={lineIndex}
       isHighlighted={isHighlighted}
       onPress={() => onPress(lineIndex)}
-      renderCell={(cell, cellIndex, size) => (
+      renderCell={(cellProps, cellIndex) => (
         <Animated.View testID="fading-character" style={{ opacity: getOpacity(cellIndex) }}>
-          <CharacterCell cell={cell} size={size} />
+          <CharacterCell {...cellProps} />
         </Animated.View>
       )}
     />

@@ -19,11 +19,8 @@ export function CheckLine({ poem, lineIndex, check }: Props): ReactElement {
         poem={poem}
         lineIndex={lineIndex}
         isHighlighted={lineIndex === check.lineIndex}
-        renderCell={(cell, cellIndex, size) => (
-          <CharacterCell
-            cell={{ ...cell, character: rebuiltText[cellIndex] ?? BLANK }}
-            size={size}
-          />
+        renderCell={(cellProps, cellIndex) => (
+          <CharacterCell {...cellProps} isHidden={cellIndex >= rebuiltText.length} />
         )}
       />
     </View>

@@ -1,5 +1,5 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { ActionButton } from '../../components/controls/ActionButton';
 import { ListenButton } from '../../components/controls/ListenButton';
 import { ButtonRow } from '../../components/layout/ScreenFooter';
@@ -7,6 +7,7 @@ import { PoemSheet } from '../../components/verse/PoemSheet';
 import { VerseLine } from '../../components/verse/VerseLine';
 import { useStrings } from '../../services/ServicesContext';
 import { createLineUtterance } from '../../services/speech/utterance';
+import { useVisibleEffect } from '../../state/useVisibleEffect';
 import { StepFooter } from './StepFooter';
 import { stepIcons, type StepProps } from './steps';
 
@@ -16,13 +17,11 @@ export function EchoStep({ poem, player, onStepChange }: StepProps): ReactElemen
   const { startSpeech, isVoiceMissing } = player;
   const [currentLineIndex, setCurrentLineIndex] = useState(0);
 
-  useEffect(() => {
-    startSpeech(createLineUtterance(poem, currentLineIndex));
-  }, [startSpeech, poem, currentLineIndex]);
-
-  function repeatCurrentLine(): void {
-    startSpeech(createLineUtterance(poem, currentLineIndex));
-  }
+  const speakCurrentLine = useCallback(
+    () => startSpeech(createLineUtterance(poem, currentLineIndex)),
+    [startSpeech, poem, currentLineIndex],
+  );
+  useVisibleEffect(speakCurrentLine);
 
   const nextAction =
     currentLineIndex < poem.lines.length - 1
@@ -45,7 +44,7 @@ export function EchoStep({ poem, player, onStepChange }: StepProps): ReactElemen
             isHighlighted={lineIndex === currentLineIndex}
             onPress={
               lineIndex === currentLineIndex
-                ? repeatCurrentLine
+                ? speakCurrentLine
                 : () => setCurrentLineIndex(lineIndex)
             }
           />
@@ -56,7 +55,7 @@ export function EchoStep({ poem, player, onStepChange }: StepProps): ReactElemen
         isVoiceMissing={isVoiceMissing}
       >
         <ButtonRow>
-          <ListenButton player={player} onListen={repeatCurrentLine} />
+          <ListenButton player={player} onListen={speakCurrentLine} />
           <ActionButton {...nextAction} variant="primary" isFlexible />
         </ButtonRow>
       </StepFooter>

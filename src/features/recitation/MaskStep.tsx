@@ -36,10 +36,9 @@ export function MaskStep({
         poem={poem}
         lineIndex={lineIndex}
         isHighlighted={lineIndex === player.highlightIndex}
-        renderCell={(cell, cellIndex, size) => (
+        renderCell={(cellProps, cellIndex) => (
           <RevealableCell
-            cell={cell}
-            size={size}
+            {...cellProps}
             isHidden={mask[lineIndex].includes(cellIndex)}
             onReveal={() => setMask(revealCharacter(mask, lineIndex, cellIndex))}
           />

@@ -2,20 +2,20 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TapTarget } from '../../components/controls/TapTarget';
 import { getCellMetrics } from '../../components/verse/cellMetrics';
-import { CharacterCell } from '../../components/verse/CharacterCell';
-import { BLANK, type PhraseCell } from '../../content/phrase';
+import { CharacterCell, type CharacterCellProps } from '../../components/verse/CharacterCell';
 import { useStrings } from '../../services/ServicesContext';
 import { touchTargetSizes } from '../../theme/tokens';
 
-type Props = { cell: PhraseCell; size: number; isHidden: boolean; onReveal(): void };
+type Props = CharacterCellProps & { onReveal(): void };
 
-export function RevealableCell({ cell, size, isHidden, onReveal }: Props): ReactElement {
+export function RevealableCell({ onReveal, ...cellProps }: Props): ReactElement {
+  const { cell, size, isHidden } = cellProps;
   const strings = useStrings();
 
   if (!isHidden) {
     return (
       <View accessible aria-label={cell.character} accessibilityLanguage="zh-CN">
-        <CharacterCell cell={cell} size={size} />
+        <CharacterCell {...cellProps} />
       </View>
     );
   }
@@ -30,7 +30,7 @@ export function RevealableCell({ cell, size, isHidden, onReveal }: Props): React
       onPress={onReveal}
       style={({ pressed }) => pressed && styles.pressed}
     >
-      <CharacterCell cell={{ ...cell, character: BLANK }} size={size} />
+      <CharacterCell {...cellProps} />
     </TapTarget>
   );
 }

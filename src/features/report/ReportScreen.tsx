@@ -1,7 +1,13 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import Send from 'lucide-react-native/icons/send';
 import { useRef, useState, type ReactElement } from 'react';
-import { Keyboard, KeyboardAvoidingView, StyleSheet, type ScrollView } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  StyleSheet,
+  type ScrollView,
+} from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ActionButton } from '../../components/controls/ActionButton';
 import { RadioButtons } from '../../components/controls/RadioButtons';
@@ -43,9 +49,15 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>): ReactElemen
   return (
     <ScreenContainer>
       <ScreenHeader title={report.title} />
-      <KeyboardAvoidingView behavior="padding" style={styles.form}>
+      {/* On iOS the scroll view avoids the keyboard itself and reveals the focused field. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={Platform.OS === 'android'}
+        style={styles.form}
+      >
         <ScreenScrollView
           ref={scrollViewRef}
+          automaticallyAdjustKeyboardInsets
           keyboardShouldPersistTaps="handled"
           onContentSizeChange={scrollToOutcome}
         >

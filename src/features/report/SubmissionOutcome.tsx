@@ -30,7 +30,8 @@ export function SubmissionOutcome({ submission }: Props): ReactElement {
       <AppText isCentered>
         {submission.isMailAvailable ? report.handedToMail : report.mailUnavailable}
       </AppText>
-      {!submission.isMailAvailable && <CopyableText text={submission.mailBody} />}
+      {/* Shown in both cases, because some Android mail apps ignore the prefilled body. */}
+      <CopyableText text={submission.mailBody} />
     </OutlinedCard>
   );
 }

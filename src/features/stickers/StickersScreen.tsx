@@ -14,15 +14,20 @@ import { useResponsiveMetrics } from '../../theme/responsiveMetrics';
 import { StickerDialog } from './StickerDialog';
 import { EarnedStickerSlot, LockedStickerSlot } from './StickerSlots';
 
-const GAP = 10;
+const GRID_METRICS = {
+  compact: { gap: 6, columnCount: 3 },
+  regular: { gap: 10, columnCount: 3 },
+  wide: { gap: 14, columnCount: 4 },
+};
 
 export function StickersScreen({ navigation }: ScreenProps<'Stickers'>): ReactElement {
   const strings = useStrings();
-  const { contentWidth, isFontLarge } = useResponsiveMetrics();
+  const { contentWidth, sizeClass, isFontLarge } = useResponsiveMetrics();
   const rewards = useProgressStore((state) => state.rewards);
   const [enlargedAward, setEnlargedAward] = useState<StickerAward | null>(null);
-  const columnCount = isFontLarge ? 2 : 3;
-  const slotWidth = Math.floor((contentWidth - (columnCount - 1) * GAP) / columnCount);
+  const { gap } = GRID_METRICS[sizeClass];
+  const columnCount = isFontLarge ? 2 : GRID_METRICS[sizeClass].columnCount;
+  const slotWidth = Math.floor((contentWidth - (columnCount - 1) * gap) / columnCount);
 
   function openPoem(poemId: string): void {
     setEnlargedAward(null);
@@ -39,7 +44,7 @@ export function StickersScreen({ navigation }: ScreenProps<'Stickers'>): ReactEl
       </ScreenHeader>
       <ScreenScrollView>
         <NextStickerProgress rewards={rewards} />
-        <View style={styles.grid}>
+        <View style={[styles.grid, { rowGap: gap }]}>
           {collection.stickers.map((sticker) => {
             const award = rewards.stickerAwards.find(({ stickerId }) => stickerId === sticker.id);
             return award ? (
@@ -68,5 +73,5 @@ export function StickersScreen({ navigation }: ScreenProps<'Stickers'>): ReactEl
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: GAP },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 });

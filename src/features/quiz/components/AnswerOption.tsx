@@ -57,5 +57,5 @@ export function AnswerOption({ option, size, status, isDisabled, onPress }: Prop
 const styles = StyleSheet.create({
   container: { flex: 1 },
   option: { flexGrow: 1, minHeight: touchTargetSizes.primary, justifyContent: 'center' },
-  badge: { position: 'absolute', top: 5, right: 5 },
+  badge: { position: 'absolute', top: -7, right: -7 },
 });

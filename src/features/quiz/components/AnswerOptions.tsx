@@ -5,6 +5,7 @@ import type { SpokenPhrase } from '../../../content/phrase';
 import { isCorrectOption, type Question, type QuizAnswer } from '../../../domain/round';
 import { useResponsiveMetrics } from '../../../theme/responsiveMetrics';
 import { AnswerOption, type OptionStatus } from './AnswerOption';
+import { CappedFlexArea } from './CappedFlexArea';
 
 /** Option indexes by row: a line needs the whole width, a character or a name half of it. */
 const LIST_ROWS = [[0], [1], [2], [3]];
@@ -50,7 +51,7 @@ export function AnswerOptions({
   }
 
   return (
-    <View style={[styles.options, { gap, maxHeight }]}>
+    <CappedFlexArea flexGrow={2} maxHeight={maxHeight} gap={gap}>
       {rows.map((optionIndexes) => (
         <View key={optionIndexes[0]} style={[styles.row, { gap }]}>
           {optionIndexes.map((optionIndex) => (
@@ -65,11 +66,10 @@ export function AnswerOptions({
           ))}
         </View>
       ))}
-    </View>
+    </CappedFlexArea>
   );
 }
 
 const styles = StyleSheet.create({
-  options: { flexGrow: 2 },
   row: { flexGrow: 1, flexDirection: 'row' },
 });

@@ -5,6 +5,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 import { themeColors } from '../../../theme/colors';
 import { OUTLINE_WIDTH } from '../../../theme/tokens';
 import { useResponsiveMetrics } from '../../../theme/responsiveMetrics';
+import { CappedFlexArea } from './CappedFlexArea';
 
 const SCROLL_METRICS = {
   compact: { minHeight: 136, maxHeight: 190, rollerWidth: 10, mountWidth: 3 },
@@ -27,18 +28,20 @@ export function HandScroll({ children }: Props): ReactElement {
   const { minHeight, maxHeight, rollerWidth, mountWidth } = SCROLL_METRICS[sizeClass];
 
   return (
-    <View style={[styles.scroll, { minHeight, maxHeight }]}>
-      <Roller width={rollerWidth} />
-      <LinearGradient
-        colors={[themeColors.scrollMount, themeColors.tag, themeColors.scrollMount]}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 0 }}
-        style={[styles.mount, { padding: mountWidth, marginVertical: rollerWidth }]}
-      >
-        <View style={styles.paper}>{children}</View>
-      </LinearGradient>
-      <Roller width={rollerWidth} />
-    </View>
+    <CappedFlexArea flexGrow={1} maxHeight={maxHeight}>
+      <View style={[styles.scroll, { minHeight }]}>
+        <Roller width={rollerWidth} />
+        <LinearGradient
+          colors={[themeColors.scrollMount, themeColors.tag, themeColors.scrollMount]}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 0 }}
+          style={[styles.mount, { padding: mountWidth, marginVertical: rollerWidth }]}
+        >
+          <View style={styles.paper}>{children}</View>
+        </LinearGradient>
+        <Roller width={rollerWidth} />
+      </View>
+    </CappedFlexArea>
   );
 }
 

@@ -3,7 +3,6 @@ import { Image, StyleSheet, View } from 'react-native';
 import { stickerImages } from '../../../assets/stickers';
 import { AppText } from '../../../components/AppText';
 import { SpringLanding } from '../../../components/motion/SpringLanding';
-import { useAnnouncement } from '../../../components/notices/useAnnouncement';
 import { getStickerLine } from '../../../content/collection';
 import type { Sticker } from '../../../content/types';
 import { useStrings } from '../../../services/ServicesContext';
@@ -18,7 +17,6 @@ export function NewSticker({ sticker, isStacked = false }: Props): ReactElement 
   const { stickers } = useStrings();
   const imageSize = IMAGE_SIZES[useResponsiveMetrics().sizeClass];
   const name = stickers.getName(sticker);
-  useAnnouncement(`${stickers.newSticker}: ${name}`);
 
   return (
     <View style={[styles.container, !isStacked && styles.row]}>

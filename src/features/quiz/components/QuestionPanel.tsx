@@ -13,6 +13,8 @@ import { HandScroll, useScrollPaperWidth } from './HandScroll';
 import { NewSticker } from './NewSticker';
 
 const MAX_PROMPT_SIZES = { compact: 34, regular: 42, wide: 62 };
+/** The title and poet would reveal the answer. */
+const SOURCE_PLACEHOLDER = '·  ·  ·';
 
 type Props = { question: Question; answer?: QuizAnswer; newSticker?: Sticker };
 
@@ -54,7 +56,7 @@ export function QuestionPanel({ question, answer, newSticker }: Props): ReactEle
         isCentered
         isInFixedArea
       >
-        {answer ? `《${poem.title}》${poem.poet}` : ' '}
+        {answer ? `《${poem.title}》${poem.poet}` : SOURCE_PLACEHOLDER}
       </AppText>
     </HandScroll>
   );

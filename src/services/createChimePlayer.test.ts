@@ -1,0 +1,59 @@
+import { chimeSounds } from '../assets/sounds';
+import { createChimePlayer } from './createChimePlayer';
+
+let player;
+let audio;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  player = { seekTo: jest.fn(), play: jest.fn() };
+  audio = { setAudioModeAsync: jest.fn(), createAudioPlayer: jest.fn(() => player) };
+});
+
+async function playTwice() {
+  const chime = createChimePlayer(audio);
+  chime.play('correct');
+  chime.play('correct');
+  await jest.runAllTimersAsync();
+}
+
+function throwAudioError() {
+  throw new Error('Audio failure');
+}
+
+it('sets the audio mode once', async () => {
+  await playTwice();
+  expect(audio.setAudioModeAsync.mock.calls).toEqual([
+    [{ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }],
+  ]);
+});
+
+it('reuses one player that keeps the audio session active', async () => {
+  await playTwice();
+  expect(audio.createAudioPlayer.mock.calls).toEqual([
+    [chimeSounds.correct, { keepAudioSessionActive: true }],
+  ]);
+});
+
+it('rewinds before each play', async () => {
+  await playTwice();
+  expect(player.seekTo.mock.calls).toEqual([[0], [0]]);
+});
+
+it('plays after the audio mode is rejected', async () => {
+  audio.setAudioModeAsync.mockRejectedValue(new Error('Audio failure'));
+  await playTwice();
+  expect(player.play).toHaveBeenCalledTimes(2);
+});
+
+it('plays the next chime after loading fails', async () => {
+  audio.createAudioPlayer.mockImplementationOnce(throwAudioError);
+  await playTwice();
+  expect(player.play).toHaveBeenCalledTimes(1);
+});
+
+it('plays the next chime after play throws', async () => {
+  player.play.mockImplementationOnce(throwAudioError);
+  await playTwice();
+  expect(player.play).toHaveReturnedTimes(1);
+});

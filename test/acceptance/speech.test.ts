@@ -1,0 +1,165 @@
+import { act, screen } from '@testing-library/react-native';
+import { createFakeSpeech, MANDARIN_VOICE } from '../fakes/createFakeSpeech';
+import { advanceTime, changeAppState, launchFreshApp, repeatTap, tapButton } from '../support/app';
+import { openPoem } from '../support/flows';
+import { getButton } from '../support/queries';
+
+const MISSING_VOICE_HINT = 'Add a Chinese voice in system settings.';
+
+let speech;
+
+beforeEach(() => {
+  speech = createFakeSpeech();
+});
+
+async function openReader() {
+  await launchFreshApp({ speech });
+  await openPoem('咏鹅');
+}
+
+async function startListening() {
+  await openReader();
+  await tapButton('Listen');
+}
+
+describe('voice query', () => {
+  it('does not run at launch', async () => {
+    jest.spyOn(speech, 'getAvailableVoicesAsync');
+    await launchFreshApp({ speech });
+    expect(speech.getAvailableVoicesAsync).not.toHaveBeenCalled();
+  });
+
+  it('disables the speaker without a Chinese voice', async () => {
+    speech.voices = [{ identifier: 'samantha', language: 'en-US' }];
+    await openReader();
+    expect(getButton('Listen')).toBeDisabled();
+  });
+
+  it.each([
+    ['is empty', async () => []],
+    ['rejects', () => Promise.reject(new Error('Engine failure'))],
+    ['never settles', () => new Promise(() => {})],
+  ])('shows the hint within 3 s when the result %s', async (_, getAvailableVoicesAsync) => {
+    speech.getAvailableVoicesAsync = getAvailableVoicesAsync;
+    await openReader();
+    await advanceTime(3000);
+    expect(screen.getByText(MISSING_VOICE_HINT)).toBeOnTheScreen();
+  });
+
+  it('shows no hint while it is pending', async () => {
+    speech.getAvailableVoicesAsync = () => new Promise(() => {});
+    await openReader();
+    await advanceTime(2900);
+    expect(screen.queryByText(MISSING_VOICE_HINT)).toBeNull();
+  });
+
+  it('accepts a result after the timeout', async () => {
+    speech.getAvailableVoicesAsync = () =>
+      new Promise((resolve) => setTimeout(resolve, 8000, [MANDARIN_VOICE]));
+    await openReader();
+    await advanceTime(8000);
+    expect(getButton('Listen')).toBeEnabled();
+  });
+
+  it('finds a voice that was installed while the app was in the background', async () => {
+    speech.voices = [];
+    await openReader();
+    await changeAppState('background');
+    speech.voices = [MANDARIN_VOICE];
+    await changeAppState('active');
+    expect(getButton('Listen')).toBeEnabled();
+  });
+
+  it('detects a voice that was removed while the app was in the background', async () => {
+    await startListening();
+    await changeAppState('background');
+    speech.voices = [];
+    await changeAppState('active');
+    expect(getButton('Listen')).toBeDisabled();
+  });
+});
+
+describe('utterance', () => {
+  it('names the language, the voice and a slow rate', async () => {
+    await startListening();
+    expect(speech.activeCall.options).toMatchObject({
+      language: 'zh-CN',
+      voice: MANDARIN_VOICE.identifier,
+      rate: 0.8,
+    });
+  });
+
+  it('substitutes a homophone for a polyphonic character', async () => {
+    await startListening();
+    expect(speech.activeCall.text).toContain('驱项向天歌');
+  });
+
+  it.each(['Next poem', 'Meaning'])('stops on a tap on "%s"', async (buttonName) => {
+    await startListening();
+    await tapButton(buttonName);
+    expect(speech.activeCall).toBeNull();
+  });
+
+  it('stops in the background', async () => {
+    await startListening();
+    await changeAppState('background');
+    expect(speech.activeCall).toBeNull();
+  });
+
+  it('continues after a double tap on the speaker', async () => {
+    await startListening();
+    await repeatTap(getButton('Stop'));
+    expect(speech.activeCall).not.toBeNull();
+  });
+});
+
+describe('speaker button', () => {
+  it.each(['onDone', 'onStopped', 'onError'])('resets on %s', async (callbackName) => {
+    await startListening();
+    act(() => speech.activeCall.options[callbackName]());
+    expect(getButton('Listen')).toBeEnabled();
+  });
+
+  it('resets after 5 s when speech never starts', async () => {
+    speech.speak = () => {};
+    await startListening();
+    await advanceTime(5000);
+    expect(getButton('Listen')).toBeEnabled();
+  });
+
+  it('stays a stop button after 5 s when speech has started', async () => {
+    await startListening();
+    await advanceTime(6000);
+    expect(getButton('Stop')).toBeEnabled();
+  });
+
+  it('resets when speech never ends', async () => {
+    speech.speak = (_, options) => options.onStart();
+    await startListening();
+    await advanceTime(90_000);
+    expect(getButton('Listen')).toBeEnabled();
+  });
+
+  it('resets when speak throws', async () => {
+    speech.speak = () => {
+      throw new Error('Engine failure');
+    };
+    await startListening();
+    expect(getButton('Listen')).toBeEnabled();
+  });
+
+  it('resets when stop rejects', async () => {
+    speech.stop = () => Promise.reject(new Error('Engine failure'));
+    await startListening();
+    await tapButton('Stop');
+    expect(getButton('Listen')).toBeEnabled();
+  });
+
+  it('ignores a late onDone of a cancelled utterance', async () => {
+    await startListening();
+    await tapButton('Stop');
+    await tapButton('Listen');
+    act(() => speech.calls[0].options.onDone());
+    expect(getButton('Stop')).toBeEnabled();
+  });
+});

@@ -9,7 +9,7 @@ import { borderRadii, touchTargetSizes } from '../../../theme/tokens';
 import { useResponsiveMetrics } from '../../../theme/responsiveMetrics';
 import { useShoreLayout } from '../useShoreLayout';
 
-const NAME_FONT_SIZES = { compact: 42, regular: 44, wide: 56 };
+const NAME_FONT_SIZES = { compact: 37, regular: 44, wide: 56 };
 
 type Props = { onSettingsPress(): void };
 

@@ -5,8 +5,12 @@ import { getRandomNumber, interpolatePoint, jitterPoint, offsetPoint, type Point
 const FIBRE_RADIUS = 8;
 const PETAL_COUNT = 5;
 
-function formatPoint({ x, y }: Point): string {
+function formatCoordinates(x: number, y: number): string {
   return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
+}
+
+function formatPoint({ x, y }: Point): string {
+  return formatCoordinates(x, y);
 }
 
 export function repeatMark(count: number, traceMark: (index: number) => string): string {
@@ -27,10 +31,15 @@ export function traceCurve(start: Point, control: Point, end: Point): string {
   return `M${formatPoint(start)}Q${formatPoint(control)} ${formatPoint(end)}`;
 }
 
+/** A very short line, which a round line cap turns into a dot. */
+export function traceDot(point: Point): string {
+  return `M${formatPoint(point)}h.6`;
+}
+
 export function traceEllipse(x: number, y: number, radiusX: number, radiusY = radiusX): string {
-  const left = formatPoint({ x: x - radiusX, y });
-  const right = formatPoint({ x: x + radiusX, y });
-  const arc = `A${formatPoint({ x: radiusX, y: radiusY })} 0 0 1 `;
+  const left = formatCoordinates(x - radiusX, y);
+  const right = formatCoordinates(x + radiusX, y);
+  const arc = `A${formatCoordinates(radiusX, radiusY)} 0 0 1 `;
   return `M${left}${arc}${right}${arc}${left}Z`;
 }
 

@@ -9,7 +9,7 @@ export const sceneColors = {
   cloud: '#B4C8DE',
   cloudShade: '#587BA8',
   lanternGlow: '#FFB65C',
-  farRange: '#6E95BD',
+  farRange: '#678EB8',
   middleRange: '#376592',
   nearRange: '#204C6A',
   bank: '#16324A',

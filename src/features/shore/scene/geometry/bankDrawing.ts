@@ -1,18 +1,20 @@
 import { createSeededRandom } from '../../../../domain/random';
-import {
-  repeatMark,
-  traceBrushStroke,
-  tracePolygon,
-  traceTaperedStroke,
-} from '../../drawing/brushMarks';
-import { createDryLine, createFill, type PathLayer } from '../../drawing/pathLayer';
+import { repeatMark, traceTaperedStroke } from '../../drawing/brushMarks';
+import { createDryLine, createFill, createLine, type PathLayer } from '../../drawing/pathLayer';
 import { getRandomNumber, offsetPoint } from '../../drawing/points';
 import { SCENE_HEIGHT } from '../sceneCoordinates';
 import { sceneColors } from '../scenePalette';
 import { createFlank } from './flank';
 import type { Peak } from './mountainRanges';
 import { traceGrassTuft, tracePlume, traceStemAndLeaves, type Reed } from './reedMarks';
-import { traceCreases, traceFace, traceMossDots, traceTextureStrokes } from './rockMarks';
+import {
+  traceContour,
+  traceCreases,
+  traceFace,
+  traceMossDots,
+  traceSilhouette,
+  traceTextureStrokes,
+} from './rockMarks';
 
 export type Bank = {
   seed: number;
@@ -50,10 +52,17 @@ export const banks = {
   },
 } satisfies Record<string, Bank>;
 
-export function drawBank(
-  { seed, direction, rocks, reedHeights }: Bank,
-  edgeX: number,
-): PathLayer[] {
+function traceReflection({ direction, rocks }: Bank, edgeX: number): string {
+  const lastRock = rocks[rocks.length - 1];
+  return repeatMark(5, (index) => {
+    const halfLength = direction * (lastRock.x + lastRock.halfWidth + (1 - index) * 14);
+    const y = BASE_Y + index * 3;
+    return traceTaperedStroke({ x: edgeX - halfLength, y }, { x: edgeX + halfLength, y }, 3);
+  });
+}
+
+export function drawBank(bank: Bank, edgeX: number): PathLayer[] {
+  const { seed, direction, rocks, reedHeights } = bank;
   const random = createSeededRandom(seed);
   const flankPairs = rocks.map((rock) => {
     const peak = { ...rock, x: edgeX + direction * rock.x };
@@ -62,7 +71,7 @@ export function drawBank(
       createFlank(peak, BASE_Y, direction, random),
     ];
   });
-  const flanks = flankPairs.flat();
+  const litFlanks = flankPairs.map(([, litFlank]) => litFlank);
   const reeds = reedHeights.map((height, index): Reed => {
     const root = { x: edgeX + direction * (2 + index * REED_SPACING), y: BASE_Y - 6 };
     return {
@@ -72,32 +81,23 @@ export function drawBank(
     };
   });
 
-  const reflection = repeatMark(5, (index) => {
-    const start = { x: edgeX - direction * 60, y: BASE_Y + index * 3 };
-    return traceTaperedStroke(
-      start,
-      offsetPoint(start, direction * (rocks[rocks.length - 1].x + 96 - index * 14), 0),
-      3,
-    );
-  });
-  const bodies = flankPairs.map(([outer, inner]) =>
-    tracePolygon([...outer.outline].reverse().concat(inner.outline)),
-  );
-  const litFaces = flankPairs.map(([, inner]) => traceFace(inner));
-  const texture = flanks.map((flank) => traceTextureStrokes(flank, 4, random));
-  const contours = flanks.map(
-    (flank) => traceBrushStroke(flank.outline, 1.5, random) + traceCreases(flank, 1.2, random),
-  );
-  const grass = flankPairs.map(([, inner]) => traceGrassTuft(inner.ridge[5], random));
+  const texture = litFlanks.map((flank) => traceTextureStrokes(flank, 4, random));
+  const contours = flankPairs.flat().map((flank) => traceContour(flank, 1.6, random));
+  const creases = litFlanks.map((flank) => traceCreases(flank, 1.2, random));
+  const grass = litFlanks.map(({ ridge }) => traceGrassTuft(ridge[5], random));
   const stems = reeds.map((reed) => traceStemAndLeaves(reed, random));
 
   return [
-    createFill(sceneColors.ink, reflection, 0.55),
-    createFill(sceneColors.bank, bodies.join('')),
-    createFill(sceneColors.moss, litFaces.join(''), 0.28),
+    createFill(sceneColors.ink, traceReflection(bank, edgeX), 0.55),
+    createFill(sceneColors.bank, flankPairs.map(traceSilhouette).join('')),
+    createFill(sceneColors.moss, litFlanks.map(traceFace).join(''), 0.28),
     createDryLine(sceneColors.mist, 0.5, texture.join(''), 0.35),
-    createFill(sceneColors.ink, contours.join('')),
-    createFill(sceneColors.moss, flanks.map((flank) => traceMossDots(flank, 1, random)).join('')),
+    createFill(sceneColors.ink, [...contours, ...creases].join('')),
+    createLine(
+      sceneColors.moss,
+      1.4,
+      litFlanks.map((flank) => traceMossDots(flank, random)).join(''),
+    ),
     createFill(sceneColors.ink, [...stems, ...grass].join(''), 0.92),
     createFill(sceneColors.moonShade, reeds.map((reed) => tracePlume(reed, random)).join(''), 0.55),
     createFill(sceneColors.reedPlume, reeds.map((reed) => tracePlume(reed, random)).join(''), 0.9),

@@ -8,13 +8,14 @@ export type Flank = {
   direction: number;
   /** The skyline, from the summit to the base. */
   ridge: Point[];
-  /** `ridge` at twice the resolution. */
+  /** `ridge`, at twice the resolution if the peak is tall. */
   outline: Point[];
   /** Folds in the rock, each from a point of `ridge` down into the mountain. */
   creases: Point[][];
 };
 
 const STEP_COUNT = 7;
+const MIN_DETAILED_HEIGHT = 62;
 const MAX_ROUGHNESS = 1.9;
 
 /** Returns corners that alternate between ledges and cliffs, scaled to `width` and `height`. */
@@ -62,5 +63,7 @@ export function createFlank(
   const ridge = roughenPolyline(corners, roughness, random);
   // Raising the point next to the summit rounds the top.
   ridge[1].y = summit.y + (ridge[2].y - summit.y) * getRandomNumber(0.1, 0.45, random);
-  return { direction, ridge, outline: roughenPolyline(ridge, roughness / 2, random), creases };
+  const outline =
+    peak.height < MIN_DETAILED_HEIGHT ? ridge : roughenPolyline(ridge, roughness / 2, random);
+  return { direction, ridge, outline, creases };
 }

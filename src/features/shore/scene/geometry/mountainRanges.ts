@@ -11,8 +11,8 @@ export type MountainRange = {
   baseY: number;
   /** Scales the opacity of every ink mark, from 0 to 1: distant ranges are fainter. */
   inkOpacity: number;
-  /** Texture marks of each kind on each flank of a peak. */
-  markCount: number;
+  /** False for a range that is only washes, without contours or texture strokes. */
+  hasBrushwork: boolean;
   /** The limit for each flank of a peak. */
   maxPineCount: number;
   peaks: Peak[];
@@ -30,9 +30,9 @@ export const mountainRanges = {
     seed: 11,
     color: sceneColors.farRange,
     baseY: HORIZON_Y,
-    highlightColor: sceneColors.cloud,
-    inkOpacity: 0.2,
-    markCount: 3,
+    highlightColor: sceneColors.mist,
+    inkOpacity: 0.34,
+    hasBrushwork: false,
     mistPatches: [
       { x: -40, y: 132 },
       { x: 112, y: 134 },
@@ -43,7 +43,7 @@ export const mountainRanges = {
       { x: -118, height: 72, halfWidth: 52 },
       { x: -52, height: 104, halfWidth: 56 },
       { x: -4, height: 60, halfWidth: 44 },
-      { x: 68, height: 42, halfWidth: 50 },
+      { x: 70, height: 52, halfWidth: 50 },
       { x: 128, height: 88, halfWidth: 52 },
       { x: 246, height: 110, halfWidth: 56 },
     ],
@@ -53,8 +53,8 @@ export const mountainRanges = {
     color: sceneColors.middleRange,
     baseY: HORIZON_Y,
     highlightColor: sceneColors.mist,
-    inkOpacity: 0.62,
-    markCount: 7,
+    inkOpacity: 0.7,
+    hasBrushwork: true,
     mistPatches: [
       { x: -160, y: 146 },
       { x: 186, y: 126 },
@@ -76,7 +76,7 @@ export const mountainRanges = {
     baseY: HORIZON_Y + 18,
     highlightColor: sceneColors.moss,
     inkOpacity: 1,
-    markCount: 6,
+    hasBrushwork: true,
     mistPatches: [],
     maxPineCount: 2,
     peaks: [

@@ -1,7 +1,6 @@
 import { createSeededRandom, type RandomSource } from '../../../../domain/random';
-import { repeatMark, traceFibres, tracePolyline } from '../../drawing/brushMarks';
+import { repeatMark, traceDot, traceFibres } from '../../drawing/brushMarks';
 import { createLine, type PathLayer } from '../../drawing/pathLayer';
-import { jitterPoint } from '../../drawing/points';
 import { sceneColors } from '../scenePalette';
 
 /** A square of `size` points that repeats across the window. */
@@ -13,20 +12,17 @@ const GRAIN_SIZE = 47;
 const FIBRE_SIZE = 230;
 
 function traceGrain(random: RandomSource): string {
-  return repeatMark(150, () => {
-    const start = { x: random() * GRAIN_SIZE, y: random() * GRAIN_SIZE };
-    return tracePolyline([start, jitterPoint(start, 1, random)]);
-  });
+  return repeatMark(130, () => traceDot({ x: random() * GRAIN_SIZE, y: random() * GRAIN_SIZE }));
 }
 
 export function drawPaperPatterns(): PaperPattern[] {
   const random = createSeededRandom(SEED);
   const grainLayers = [
-    createLine(sceneColors.paperFibre, 0.7, traceGrain(random), 0.07),
+    createLine(sceneColors.paperFibre, 0.7, traceGrain(random), 0.06),
     createLine(sceneColors.ink, 0.7, traceGrain(random), 0.05),
   ];
   const fibreLayers = [
-    createLine(sceneColors.paperFibre, 0.45, traceFibres(60, FIBRE_SIZE, FIBRE_SIZE, random), 0.15),
+    createLine(sceneColors.paperFibre, 0.45, traceFibres(80, FIBRE_SIZE, FIBRE_SIZE, random), 0.15),
     createLine(sceneColors.ink, 0.45, traceFibres(30, FIBRE_SIZE, FIBRE_SIZE, random), 0.13),
   ];
   return [

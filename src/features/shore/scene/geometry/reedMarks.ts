@@ -7,7 +7,7 @@ export type Reed = { root: Point; tip: Point; direction: number };
 
 const STEM_BEND = 7;
 const LEAF_COUNT = 3;
-const PLUME_STRAND_COUNT = 7;
+const PLUME_STRAND_COUNT = 5;
 
 /** Approximates the point at `fraction` of the bent stem, which is close to vertical. */
 function getStemPoint({ root, tip, direction }: Reed, fraction: number): Point {
@@ -31,13 +31,13 @@ export function traceStemAndLeaves(reed: Reed, random: RandomSource): string {
 
 export function tracePlume(reed: Reed, random: RandomSource): string {
   return repeatMark(PLUME_STRAND_COUNT, (index) => {
-    const start = getStemPoint(reed, 1 - index * 0.016);
+    const start = getStemPoint(reed, 1 - index * 0.022);
     const end = offsetPoint(
       start,
       reed.direction * getRandomNumber(10, 19 - index, random),
-      index * 1.3 - getRandomNumber(6, 11, random),
+      index * 1.8 - getRandomNumber(6, 11, random),
     );
-    return traceTaperedStroke(start, end, 0.9, reed.direction * 4.5);
+    return traceTaperedStroke(start, end, 1.15, reed.direction * 4.5);
   });
 }
 

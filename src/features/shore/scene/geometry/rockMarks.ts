@@ -2,7 +2,7 @@ import type { RandomSource } from '../../../../domain/random';
 import {
   repeatMark,
   traceBrushStroke,
-  traceEllipse,
+  traceDot,
   tracePolygon,
   tracePolyline,
   traceTaperedStroke,
@@ -25,13 +25,34 @@ function selectUpperPoint(ridge: Point[], random: RandomSource): Point {
   return ridge[Math.floor(random() * ridge.length * 0.58)];
 }
 
+export function traceSilhouette([firstFlank, secondFlank]: Flank[]): string {
+  return tracePolygon([...firstFlank.outline].reverse().concat(secondFlank.outline));
+}
+
+/** An ink line along the upper part of the outline, where mist does not hide it. */
+export function traceContour({ outline }: Flank, width: number, random: RandomSource): string {
+  return traceBrushStroke(outline.slice(0, Math.ceil(outline.length * 0.75)), width, random);
+}
+
+/** A broad stroke just inside the upper part of the ridge. */
+export function traceHighlight({ ridge, direction }: Flank, random: RandomSource): string {
+  const points = ridge.slice(0, -5).map((point) => offsetPoint(point, -direction * 2.5, 2.5));
+  return traceBrushStroke(points, 4.5, random);
+}
+
 /** The face between the ridge and the crease that descends from the summit. */
-export function traceFace({ outline, creases }: Flank): string {
-  return tracePolygon([...outline].reverse().concat(creases[0]));
+export function traceFace({ ridge, creases }: Flank): string {
+  return tracePolygon([...ridge].reverse().concat(creases[0]));
 }
 
 export function traceCreases({ creases }: Flank, width: number, random: RandomSource): string {
   return creases.map((crease) => traceBrushStroke(crease, width, random)).join('');
+}
+
+export function traceCreaseShadows({ creases, direction }: Flank): string {
+  return creases
+    .map((crease) => traceTaperedStroke(crease[0], crease[crease.length - 1], 8, -direction * 3))
+    .join('');
 }
 
 /** Texture strokes (皴): copies of short parts of the ridge, moved into the mountain. */
@@ -66,19 +87,9 @@ export function traceDabs(
   });
 }
 
-export function traceMossDots(
-  { ridge }: Flank,
-  clusterCount: number,
-  random: RandomSource,
-): string {
-  return repeatMark(clusterCount, () => {
-    const centre = selectUpperPoint(ridge, random);
-    return repeatMark(3, () => {
-      const { x, y } = jitterPoint(centre, 2.6, random);
-      const radius = getRandomNumber(0.6, 1.6, random);
-      return traceEllipse(x, y + 1, radius, radius * 0.65);
-    });
-  });
+export function traceMossDots({ ridge }: Flank, random: RandomSource): string {
+  const centre = offsetPoint(selectUpperPoint(ridge, random), 0, 1);
+  return repeatMark(4, () => traceDot(jitterPoint(centre, 3.2, random)));
 }
 
 export function tracePine({ ridge }: Flank, pineIndex: number, random: RandomSource): string {

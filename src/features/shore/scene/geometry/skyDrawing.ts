@@ -7,7 +7,7 @@ import { traceBlot, traceDrySweep } from './washMarks';
 
 const SEED = 5;
 const STAR_COUNT = 60;
-const TITLE_EXTENT = { width: 130, height: 90 };
+const TITLE_EXTENT = { width: 145, height: 100 };
 const BUTTON_EXTENT = { width: 75, height: 52 };
 /** These lie clear of the title and the settings button at every size. */
 const BRIGHT_STARS = [

@@ -22,8 +22,7 @@ export function traceBlot(
     const factor = getRandomNumber(0.65, 1.2, random);
     return offsetPoint(centre, Math.cos(angle) * radiusX, Math.sin(angle) * radiusY * factor);
   });
-  const outline = roughenPolyline([...corners, corners[0]], radiusY * 0.22, random);
-  return tracePolygon(roughenPolyline(outline, radiusY * 0.12, random));
+  return tracePolygon(roughenPolyline([...corners, corners[0]], radiusY * 0.22, random));
 }
 
 /** The parallel bristle tracks of one horizontal sweep of a dry brush. */

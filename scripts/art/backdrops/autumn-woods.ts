@@ -17,7 +17,7 @@ import { transformSheet, type Sheet } from '../engine/sheet';
 import { parsePoints } from '../engine/spline';
 import { paintDeer } from '../subjects/animals/deer';
 import { paintCottage } from '../subjects/buildings/cottage';
-import { paintFarRidge } from '../subjects/landscape/farRidge';
+import { paintFarRidges, type FarRidge } from '../subjects/landscape/farRidge';
 import { paintMountain, type MountainPalette } from '../subjects/landscape/mountain';
 import { paintStoneSteps } from '../subjects/landscape/stoneSteps';
 import { paintBambooStand } from '../subjects/plants/bambooStand';
@@ -28,6 +28,7 @@ import { paintBranches } from '../subjects/trees/bark';
 import { paintMaple } from '../subjects/trees/maple';
 import { paintMapleLeaf } from '../subjects/trees/mapleLeaf';
 import { paintGradedWash } from '../techniques/gradedWash';
+import { paintInHaze } from '../techniques/haze';
 
 const AMBER = mixPigments(GAMBOGE, OCHRE, 0.55);
 const DUSK_VIOLET = mixPigments(mixPigments(INDIGO, INK, 0.3), ROUGE, 0.22);
@@ -45,29 +46,20 @@ const MOSSY_ROCK: MountainPalette = {
 const STONE_PATH = '420,1758 440,1810 350,1890 340,1980 430,2110 490,2280 560,2560';
 /** x, y, scale and density. */
 const FALLING_LEAVES = [
-  [1126, 700, 0.8, 0.3],
-  [1120, 1010, 0.7, 0.2],
+  [1126, 700, 0.8, 0.16],
+  [1120, 1010, 0.7, 0.16],
   [584, 1962, 0.5, 0.9],
   [420, 2150, 0.5, 0.9],
   [560, 2330, 0.6, 0.9],
 ];
-const BOUGH_LEAVES = '1110,250 1060,300 1146,340 960,320 884,276 1134,480';
+const BOUGH_LEAVES = '1110,170 1060,300 1146,340  950,330 860,250 780,350 1134,480';
+const FAR_RIDGES: readonly FarRidge[] = [
+  ['560,1560 720,1350 800,1330 900,1170 970,1150 1060,1290 1260,1400', 1580, 0.085],
+  ['60,1760 230,1560 320,1520 410,1410 460,1384 530,1440 590,1446 670,1540 860,1740', 1780, 0.11],
+];
 
 function paintDistance(sheet: Sheet): void {
-  paintFarRidge(
-    sheet,
-    '560,1560 720,1350 800,1330 900,1170 970,1150 1060,1290 1260,1400',
-    1580,
-    0.085,
-    DUSK_VIOLET,
-  );
-  paintFarRidge(
-    sheet,
-    '60,1760 230,1560 320,1520 410,1410 460,1384 530,1440 590,1446 670,1540 860,1740',
-    1780,
-    0.11,
-    DUSK_VIOLET,
-  );
+  paintFarRidges(sheet, FAR_RIDGES, DUSK_VIOLET);
   paintAutumnGrove(sheet, '1150,2130 1070,2160 900,2170', 1.5, 0.4);
   paintMountain(
     sheet,
@@ -167,10 +159,10 @@ function paintFallingLeaves(sheet: Sheet): void {
 function paintOverhangingBough(sheet: Sheet): void {
   const { random } = sheet;
   paintBranches(sheet, [
-    ['1200,190 1090,236 980,250 884,274', 16],
-    ['1180,220 1146,350 1136,476', 8],
-    ['1090,236 1060,296', 5],
-    ['1010,248 962,316', 5],
+    ['1200,110 1080,200 930,250 780,346', 18],
+    ['1180,130 1146,350 1136,476', 8],
+    ['1080,200 1060,296', 5],
+    ['980,234 952,326', 5],
   ]);
   for (const [x, y] of parsePoints(BOUGH_LEAVES)) {
     const leaf = transformSheet(sheet, {
@@ -194,7 +186,7 @@ function paintAutumnWoods(sheet: Sheet): void {
   paintLateLight(transformSheet(sheet, { seed: 2 }));
   paintDeer(transformSheet(sheet, { x: 766, y: 2196, scale: 1.04, seed: 7 }));
   paintFallingLeaves(transformSheet(sheet, { seed: 8 }));
-  paintOverhangingBough(transformSheet(sheet, { seed: 9 }));
+  paintInHaze(transformSheet(sheet, { seed: 9 }), ORANGE, 0.21, paintOverhangingBough);
 }
 
 export const artwork = defineBackdrop({ paint: paintAutumnWoods });

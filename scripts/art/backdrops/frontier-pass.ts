@@ -7,12 +7,16 @@ import { paintHorse } from '../subjects/animals/horse';
 import { paintWildGoose } from '../subjects/birds/wildGoose';
 import { paintFrontierGate } from '../subjects/buildings/frontierGate';
 import { paintBeaconTower, paintFrontierWall } from '../subjects/buildings/frontierWall';
+import { paintMountain, type MountainPalette } from '../subjects/landscape/mountain';
 import { paintNightHill } from '../subjects/landscape/nightHill';
 import { paintSandDune, type SandDune } from '../subjects/landscape/sandDune';
 import { paintShoreReeds } from '../subjects/plants/shoreReeds';
+import { paintCloudBank, type CloudBank } from '../subjects/sky/cloudBank';
 import { paintCrescentMoon } from '../subjects/sky/moon';
-import { paintNightSky } from '../subjects/sky/nightSky';
+import { paintDeepWash, paintPaleSky } from '../subjects/sky/nightSky';
 import { paintGradedWash } from '../techniques/gradedWash';
+import { paintGroundShadow } from '../techniques/groundShadow';
+import { paintInHaze } from '../techniques/haze';
 
 const SKY_VIOLET = createPigment(100, 110, 192);
 const NIGHT_VIOLET = createPigment(78, 82, 130);
@@ -24,18 +28,19 @@ const WIND_CLOUDS = [
   '-200,1360 260,1230 820,1170',
   '1400,1380 900,1450 300,1620',
 ];
+/** Hides the upper edge of the deep wash between the peaks. */
+const PASS_CLOUD: CloudBank = {
+  centerline: '200,1730 420,1690 620,1636 820,1640 1060,1600',
+  radius: [10, 76, 66, 66, 8],
+};
 const MOON_CLOUDS = ['560,1806 660,1790 830,1780', '470,1828 620,1816 760,1810'];
+/** x, y and scale of each goose of one wedge. */
 const GEESE = [
-  [1090, 1712, 0.72],
-  [1020, 1706, 0.62],
-  [954, 1702, 0.54],
-  [1048, 1758, 0.66],
-  [996, 1786, 0.58],
-  [1010, 356, 0.6],
-  [940, 366, 0.54],
-  [874, 376, 0.5],
-  [812, 376, 0.44],
-  [756, 386, 0.4],
+  [900, 1736, 0.74],
+  [832, 1712, 0.62],
+  [770, 1702, 0.52],
+  [850, 1778, 0.66],
+  [796, 1812, 0.56],
 ];
 const DUNES: readonly SandDune[] = [
   {
@@ -64,8 +69,20 @@ const DUNES: readonly SandDune[] = [
     shadowDensity: 0.7,
   },
 ];
-const MOUNTAIN_CREST =
-  '-100,1760 10,1720 90,1770 180,1810 320,1860 450,1866 540,1896 640,1890 800,1940';
+const FAR_PEAKS = [
+  '-100,1500 10,1420 90,1460 200,1340 270,1410 330,1520 380,1580 410,1740 430,1900',
+  '660,1990 730,1850 770,1750 850,1680 920,1610 990,1490 1040,1510 1110,1420 1180,1470 1280,1500',
+];
+const FAR_ROCK: MountainPalette = { base: NIGHT_VIOLET, slope: SKY_VIOLET, summit: NIGHT_VIOLET };
+const NEAR_RIDGES = [
+  '-100,1760 20,1700 100,1760 200,1790 330,1770 400,1736 470,1830 550,1890 640,1890 800,1940',
+  '720,1950 860,1850 940,1810 1020,1730 1070,1750 1140,1700 1280,1760',
+];
+const GRASS_TUFTS = [
+  { x: 1070, y: 2540, scale: 0.9 },
+  { x: 1090, y: 2190, scale: 0.36 },
+  { x: 60, y: 2230, scale: 0.44 },
+];
 const HORSE_SHADOW = '590,2196 780,2196 980,2202';
 const HOOFPRINT_TRAIL = '270,2036 350,2070 470,2110 580,2170';
 
@@ -87,17 +104,20 @@ function paintWindCloud(sheet: Sheet, path: string): void {
 }
 
 function paintSky(sheet: Sheet): void {
-  paintNightSky(sheet, {
-    pigment: SKY_VIOLET,
-    paleDensity: 0.23,
-    deepPigment: NIGHT_VIOLET,
-    deepDensity: 0.85,
-    deepStartY: 1646,
-    deepEndY: 1850,
+  paintPaleSky(sheet, SKY_VIOLET, 0.23);
+  paintDeepWash(sheet, {
+    pigment: NIGHT_VIOLET,
+    density: 0.85,
+    startY: [1800, 1760, 1676, 1664, 1680, 1760, 1800],
+    transitionHeight: 120,
   });
   paintGradedWash(sheet, -20, 520, NIGHT_VIOLET, 0.055);
   for (const path of WIND_CLOUDS) paintWindCloud(sheet, path);
-  paintCrescentMoon(transformSheet(sheet, { x: 590, y: 1786, scale: 0.74 }));
+  paintInHaze(sheet, SKY_VIOLET, 0.2, (layer) => {
+    for (const peak of FAR_PEAKS) paintMountain(layer, peak, 2200, 1.6, FAR_ROCK);
+  });
+  paintCloudBank(sheet, PASS_CLOUD, SKY_VIOLET);
+  paintCrescentMoon(transformSheet(sheet, { x: 610, y: 1790, scale: 0.74 }));
   for (const path of MOON_CLOUDS) {
     paintStroke(sheet, path, {
       width: 26,
@@ -113,17 +133,17 @@ function paintSky(sheet: Sheet): void {
       halo: 0,
     });
   }
-  GEESE.forEach(([x, y, scale], index) =>
-    paintWildGoose(transformSheet(sheet, { x, y, scale, rotation: -0.2 }), index % 2 === 0),
-  );
 }
 
 function paintPass(sheet: Sheet): void {
-  paintNightHill(sheet, MOUNTAIN_CREST, 2060, 1.5, NIGHT_VIOLET);
+  for (const ridge of NEAR_RIDGES) paintNightHill(sheet, ridge, 2060, 1.2, NIGHT_VIOLET);
   paintBeaconTower(transformSheet(sheet, { x: 40, y: 1890, scale: 0.9 }));
   paintFrontierWall(sheet, '-20,1860 60,1884 160,1936', 170);
   paintFrontierWall(sheet, '370,1940 450,1952 540,1934 640,1940', 100);
   paintFrontierGate(transformSheet(sheet, { x: 260, y: 2026, scale: 1.16 }));
+  GEESE.forEach(([x, y, scale], index) =>
+    paintWildGoose(transformSheet(sheet, { x, y, scale, rotation: -0.2 }), index % 2 === 0),
+  );
 }
 
 function paintDesert(sheet: Sheet): void {
@@ -135,17 +155,9 @@ function paintDesert(sheet: Sheet): void {
       density: 0.4,
     });
   });
-  paintStroke(sheet, HORSE_SHADOW, {
-    width: 28,
-    pigment: NIGHT_VIOLET,
-    density: 0.35,
-    pressure: LEAF_PRESSURE,
-    dryness: [0.4, 0.1, 0.4],
-    bleed: 5,
-    softness: 0.5,
-  });
+  paintGroundShadow(sheet, HORSE_SHADOW, { pigment: NIGHT_VIOLET, density: 0.35 });
   paintGradedWash(sheet, 2560, 2120, NIGHT_VIOLET, 0.26);
-  paintShoreReeds(transformSheet(sheet, { x: 1070, y: 2540, scale: 0.9 }), DRY_GRASS, 1.2);
+  for (const tuft of GRASS_TUFTS) paintShoreReeds(transformSheet(sheet, tuft), DRY_GRASS, 1.2);
 }
 
 export const artwork = defineBackdrop({

@@ -19,10 +19,10 @@ import { paintCliffs, type Cliff } from '../subjects/landscape/cliff';
 import { paintFarRidge } from '../subjects/landscape/farRidge';
 import { paintSandbar } from '../subjects/landscape/sandbar';
 import { paintBoatman } from '../subjects/people/boatman';
-import { paintPoet } from '../subjects/people/poet';
+import { paintStandingPoet } from '../subjects/people/poet';
 import { paintCloudStreak } from '../subjects/sky/cloudStreak';
 import { paintMistBank } from '../subjects/sky/mist';
-import { paintSkyGlow, paintSunDisc } from '../subjects/sky/sun';
+import { paintLowSun, paintSkyGlow } from '../subjects/sky/sun';
 import type { Branch } from '../subjects/trees/bark';
 import { paintPeachTree } from '../subjects/trees/peachTree';
 import { paintBreakingWave } from '../subjects/water/breakingWave';
@@ -86,10 +86,10 @@ const PEACH_BRANCHES: Branch[] = [
 
 function paintSunset(sheet: Sheet): void {
   paintGradedWash(sheet, -20, 900, mixPigments(ORANGE, GAMBOGE, 0.3), 0.15);
-  paintSkyGlow(sheet, 760, 1730, 620, GAMBOGE, 0.18);
-  paintSkyGlow(sheet, 900, 1780, 330, SUNSET_RED, 0.14);
+  paintSkyGlow(sheet, { x: 760, y: 1730, radius: 620, pigment: GAMBOGE, density: 0.18 });
+  paintSkyGlow(sheet, { x: 900, y: 1780, radius: 330, pigment: SUNSET_RED, density: 0.14 });
   for (const streak of CLOUD_STREAKS) paintCloudStreak(sheet, streak, SUNSET_RED);
-  paintSunDisc(sheet, 890, 1785, 80, VERMILION, 0.9);
+  paintLowSun(sheet, { x: 890, y: 1785, radius: 80, pigment: VERMILION, density: 0.9 });
   for (const bird of BIRDS) paintDistantBird(transformSheet(sheet, { ...bird, rotation: -0.2 }));
 }
 
@@ -136,7 +136,9 @@ function paintHeadland(sheet: Sheet): void {
   paintPeachTree(transformSheet(sheet, { x: 60, y: 2110, scale: 0.7, seed: 3 }), PEACH_BRANCHES);
   paintStoneTerrace(transformSheet(sheet, { x: 345, y: 2112, seed: 4 }), 215, 100);
   paintTower(transformSheet(sheet, { x: 285, y: 2116, seed: 5 }));
-  paintPoet(transformSheet(sheet, { x: 508, y: 2114, scale: 0.72, seed: 6 }));
+  paintStandingPoet(
+    transformSheet(sheet, { x: 512, y: 2112, scale: 0.4, isMirrored: true, seed: 6 }),
+  );
   paintCliffs(sheet, HEADLAND_CLIFFS);
 }
 

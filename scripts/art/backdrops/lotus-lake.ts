@@ -14,19 +14,21 @@ import { transformSheet, type Sheet } from '../engine/sheet';
 import { parsePoints } from '../engine/spline';
 import { paintDuckling } from '../subjects/birds/duckling';
 import { paintGoose } from '../subjects/birds/goose';
-import { paintSkiff } from '../subjects/boats/skiff';
-import { paintFarRidge } from '../subjects/landscape/farRidge';
+import { paintSampan } from '../subjects/boats/sampan';
+import { paintFarRidges, type FarRidge } from '../subjects/landscape/farRidge';
 import { paintLotusPicker } from '../subjects/people/lotusPicker';
 import { paintLotusClump } from '../subjects/plants/lotusClump';
 import { paintLotusField } from '../subjects/plants/lotusField';
 import { GREEN_LEAF, paintLotusLeaf } from '../subjects/plants/lotusLeaf';
 import { paintMistBank } from '../subjects/sky/mist';
+import { paintHighSun } from '../subjects/sky/sun';
 import { paintReflection } from '../subjects/water/reflection';
 import { paintRippleRings } from '../subjects/water/rippleRings';
 import { paintGradedWash } from '../techniques/gradedWash';
 
 const HILL_GREEN = mixPigments(INDIGO, MALACHITE, 0.5);
 const LAKE_GREEN = mixPigments(MALACHITE, SAP_GREEN, 0.15);
+const SUN_GOLD = mixPigments(GAMBOGE, ORANGE, 0.45);
 const WATERLINE = {
   pigment: MALACHITE,
   density: 0.42,
@@ -37,59 +39,23 @@ const WATERLINE = {
   halo: 0,
   roughness: 3,
 };
-const REEDS = ['4,1920 10,1450 76,1060', '50,1920 40,1600 -6,1330', '16,1920 40,1660 84,1480'];
+const REEDS = ['4,1920 6,1560 38,1240', '50,1920 36,1640 -6,1400', '16,1920 44,1780 96,1690'];
+const FAR_RIDGES: readonly FarRidge[] = [
+  ['-90,1200 30,1130 130,1190 220,1300 330,1340 470,1470', 1480, 0.08],
+  ['420,1660 640,1500 760,1470 900,1340 1010,1370 1120,1270 1270,1330', 1640, 0.11],
+  ['-90,1500 50,1420 170,1470 290,1450 440,1580 640,1690', 1700, 0.14],
+  ['520,1730 700,1630 820,1640 960,1550 1080,1590 1270,1540', 1745, 0.18],
+];
 
 function paintSky(sheet: Sheet): void {
   paintGradedWash(sheet, -20, 860, mixPigments(SAP_GREEN, GAMBOGE, 0.3), 0.15);
-  paintDot(sheet, 310, 250, 170, {
-    pigment: GAMBOGE,
-    density: 0.16,
-    opacity: 0.7,
-    bleed: 50,
-    softness: 1,
-  });
-  paintDot(sheet, 310, 250, 66, {
-    pigment: mixPigments(GAMBOGE, ORANGE, 0.45),
-    density: 0.55,
-    opacity: 1,
-    jitter: 0.01,
-    bleed: 6,
-    halo: 0.15,
-    mottle: 0.5,
-  });
+  paintHighSun(sheet, { x: 310, y: 250, radius: 66, pigment: SUN_GOLD, density: 0.55 });
   paintMistBank(sheet, { x: 400, y: 318, radiusX: 260, radiusY: 44 });
   paintMistBank(sheet, { x: 960, y: 150, radiusX: 300, radiusY: 60 });
 }
 
 function paintDistance(sheet: Sheet): void {
-  paintFarRidge(
-    sheet,
-    '-90,1200 30,1130 130,1190 220,1300 330,1340 470,1470',
-    1480,
-    0.08,
-    HILL_GREEN,
-  );
-  paintFarRidge(
-    sheet,
-    '420,1660 640,1500 760,1470 900,1340 1010,1370 1120,1270 1270,1330',
-    1640,
-    0.11,
-    HILL_GREEN,
-  );
-  paintFarRidge(
-    sheet,
-    '-90,1500 50,1420 170,1470 290,1450 440,1580 640,1690',
-    1700,
-    0.14,
-    HILL_GREEN,
-  );
-  paintFarRidge(
-    sheet,
-    '520,1730 700,1630 820,1640 960,1550 1080,1590 1270,1540',
-    1745,
-    0.18,
-    HILL_GREEN,
-  );
+  paintFarRidges(sheet, FAR_RIDGES, HILL_GREEN);
   paintGradedWash(sheet, 2560, 1500, MALACHITE, 0.2);
   paintDot(sheet, 660, 2020, 640, {
     aspect: 0.4,
@@ -141,7 +107,7 @@ function paintReeds(sheet: Sheet): void {
 
 function paintBoat(sheet: Sheet): void {
   paintReflection(sheet, 0, 6, 340, 60, HILL_GREEN, 0.3);
-  paintSkiff(sheet, paintLotusPicker);
+  paintSampan(transformSheet(sheet, { scale: 0.84 }), () => paintLotusPicker(sheet));
   paintStroke(sheet, '-190,0 -90,8 10,12 110,8 230,4', { ...WATERLINE, width: 18 });
 }
 

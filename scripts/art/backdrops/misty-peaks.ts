@@ -8,7 +8,7 @@ import { paintMountain, type MountainPalette } from '../subjects/landscape/mount
 import { paintHermitPupil } from '../subjects/people/hermitPupil';
 import { paintMistBank } from '../subjects/sky/mist';
 import { paintScrollCloud } from '../subjects/sky/scrollCloud';
-import { paintSkyGlow, paintSunDisc } from '../subjects/sky/sun';
+import { paintLowSun, paintSkyGlow } from '../subjects/sky/sun';
 import { paintPine } from '../subjects/trees/pine';
 import { paintPlungePool } from '../subjects/water/plungePool';
 import { paintWaterfall } from '../subjects/water/waterfall';
@@ -53,7 +53,7 @@ const SKYLINES = {
   buttress:
     '400,2080 500,1900 560,1790 620,1760 670,1712 720,1750 780,1800 830,1770 880,1745 930,1800 990,1860 1120,2060',
   rightFar: '880,1250 1000,1010 1060,980 1120,830 1180,860 1260,980',
-  rightMiddle: '900,1960 1020,1790 1090,1740 1122,1610 1165,1550 1260,1600',
+  rightMiddle: '900,1960 1020,1790 1100,1740 1146,1640 1180,1570 1260,1600',
   rightNear: '860,2560 960,2370 1020,2310 1075,2150 1140,2100 1260,2160',
 };
 const BIRDS = [
@@ -64,12 +64,12 @@ const BIRDS = [
 
 function paintSky(sheet: Sheet): void {
   paintGradedWash(sheet, -20, 900, mixPigments(SKY_BLUE, LILAC, 0.25), 0.18);
-  paintSkyGlow(sheet, 740, 1100, 440, LILAC, 0.1);
-  paintSkyGlow(sheet, 160, 510, 240, ORANGE, 0.07);
-  paintSunDisc(sheet, 160, 510, 70, ORANGE, 0.32);
+  paintSkyGlow(sheet, { x: 740, y: 1100, radius: 440, pigment: LILAC, density: 0.1 });
+  paintSkyGlow(sheet, { x: 160, y: 510, radius: 240, pigment: ORANGE, density: 0.07 });
+  paintLowSun(sheet, { x: 160, y: 510, radius: 70, pigment: ORANGE, density: 0.32 });
   paintScrollCloud(transformSheet(sheet, { x: 130, y: 590, scale: 0.72 }), LILAC, 0.24);
-  // Hazy birds keep the status bar legible on screens that crop the top of the backdrop.
-  paintInHaze(sheet, AZURITE, 0.42, (layer) => {
+  // Hazy birds keep a long title legible.
+  paintInHaze(sheet, AZURITE, 0.22, (layer) => {
     for (const bird of BIRDS) paintDistantBird(transformSheet(layer, { ...bird, rotation: -0.35 }));
   });
 }

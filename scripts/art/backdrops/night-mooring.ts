@@ -1,26 +1,27 @@
 import { defineBackdrop } from '../engine/backdrop';
 import { paintStroke } from '../engine/brush';
-import { BLUE_INK, INK, OCHRE, ORANGE, createPigment } from '../engine/pigments';
+import { BLUE_INK, INK, ORANGE, createPigment } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
-import { paintSampanCabin, paintSampanDeck, paintSampanHull } from '../subjects/boats/sampan';
+import { paintMooringPost } from '../subjects/boats/mooringPost';
+import { paintSampan, paintSampanCabin } from '../subjects/boats/sampan';
 import { paintBridge } from '../subjects/buildings/bridge';
 import { paintHillTemple } from '../subjects/buildings/hillTemple';
 import { paintFarRidge } from '../subjects/landscape/farRidge';
 import { paintLowBank } from '../subjects/landscape/lowBank';
 import { paintNightHill } from '../subjects/landscape/nightHill';
-import { paintBoatLantern } from '../subjects/objects/boatLantern';
-import { paintSeatedMoonGazer } from '../subjects/people/moonGazer';
+import { paintLantern, paintLanternGlow } from '../subjects/objects/lantern';
+import { paintSeatedPoet } from '../subjects/people/poet';
 import { paintShoreReeds } from '../subjects/plants/shoreReeds';
+import { paintCloudBank, type CloudBank } from '../subjects/sky/cloudBank';
+import { paintMistBand } from '../subjects/sky/mist';
 import { paintFullMoon } from '../subjects/sky/moon';
 import {
-  paintNightMist,
-  paintNightSky,
+  paintDeepWash,
+  paintPaleSky,
   paintScatteredStars,
   paintStars,
 } from '../subjects/sky/nightSky';
-import { BARK } from '../subjects/trees/bark';
 import { paintNightTree } from '../subjects/trees/nightTree';
-import { paintNightWillow } from '../subjects/trees/nightWillow';
 import {
   paintLightReflection,
   paintMoonReflection,
@@ -28,6 +29,7 @@ import {
 } from '../subjects/water/nightWater';
 import { paintReflection } from '../subjects/water/reflection';
 import { paintGradedWash } from '../techniques/gradedWash';
+import { paintInHaze } from '../techniques/haze';
 
 const SKY_TEAL = createPigment(70, 128, 186);
 const RIVER_TEAL = createPigment(40, 100, 124);
@@ -36,38 +38,51 @@ const BANK_GREEN = createPigment(56, 116, 106);
 const MIST_BANDS = [
   '-300,760 100,740 560,760',
   '560,1120 960,1100 1400,1120',
-  '-300,1340 200,1320 760,1346',
-  '380,1520 900,1496 1400,1510',
-  '-300,1630 160,1616 620,1636',
+  '560,1400 1000,1380 1400,1400',
 ];
+const HAZY_RIDGES = [
+  '-100,1440 40,1330 130,1360 250,1250 340,1300 430,1420 540,1460 760,1660',
+  '-100,1640 60,1560 180,1610 330,1560 440,1610 560,1650 740,1760',
+];
+const MIDDLE_RIDGE = '-100,1740 30,1696 130,1750 250,1770 360,1700 430,1716 520,1790 720,1880';
 const FAR_RIDGE =
-  '220,1860 360,1800 430,1816 510,1776 570,1780 630,1820 720,1840 860,1880 1020,1840 1120,1810 1260,1840';
+  '220,1890 360,1830 430,1836 520,1770 580,1776 650,1830 740,1860 860,1900 1020,1850 1120,1810 1260,1840';
+/** They hide the upper edge of the deep wash around the moon. */
+const CLOUD_BANKS: readonly CloudBank[] = [
+  { centerline: '1240,1600 1080,1660 900,1640 740,1640', radius: [140, 100, 60, 50] },
+  { centerline: '420,1650 560,1680 680,1722 830,1770', radius: [10, 76, 60, 8] },
+  { centerline: '1240,1720 1090,1736 950,1752', radius: [70, 44, 8] },
+];
 const TEMPLE_HILL = '-100,1760 10,1770 90,1816 230,1822 330,1868 430,1896 600,1970';
-const STAR_POSITIONS =
-  '700,1780 1010,1770 420,1776 60,520 250,230 420,110 1116,450 900,360 1130,660 46,980 700,80 1120,1150';
+const STAR_POSITIONS = '60,520 250,230 420,110 1116,450 900,360 1130,660 46,980 700,80 1120,1150';
 const LANTERN_POLE = '-180,-46 -180,-170 -200,-236 -244,-254';
 const ARCH_REFLECTION = '-96,10 -70,64 0,94 70,64 96,10';
 const ISLET = '470,2030 560,2010 660,2000 730,2016 744,2044 660,2054 560,2048';
 const RIGHT_BANK = '1260,1980 1130,1992 1060,2016 1030,2044 1110,2070 1260,2090';
 
 function paintDistance(sheet: Sheet): void {
-  paintNightSky(sheet, {
-    pigment: SKY_TEAL,
-    paleDensity: 0.25,
-    deepPigment: RIVER_TEAL,
-    deepDensity: 0.85,
-    deepStartY: 1640,
-    deepEndY: 1860,
+  paintPaleSky(sheet, SKY_TEAL, 0.25);
+  paintInHaze(sheet, SKY_TEAL, 0.235, (layer) => {
+    for (const ridge of HAZY_RIDGES) paintNightHill(layer, ridge, 1860, 1, RIVER_TEAL);
   });
-  for (const band of MIST_BANDS) paintNightMist(sheet, band, 64, SKY_TEAL);
+  paintDeepWash(sheet, {
+    pigment: RIVER_TEAL,
+    density: 0.85,
+    startY: [1860, 1860, 1820, 1690, 1664, 1680, 1720],
+    transitionHeight: 120,
+  });
+  for (const band of MIST_BANDS) paintMistBand(sheet, band, 64, SKY_TEAL);
   paintGradedWash(sheet, -20, 520, RIVER_TEAL, 0.05);
   paintScatteredStars(sheet, 18);
   paintStars(sheet, STAR_POSITIONS);
-  paintFullMoon(transformSheet(sheet, { x: 880, y: 1786, scale: 0.6 }));
+
+  paintFullMoon(transformSheet(sheet, { x: 880, y: 1796, scale: 0.6 }));
+  for (const bank of CLOUD_BANKS) paintCloudBank(sheet, bank, SKY_TEAL);
+  paintNightHill(sheet, MIDDLE_RIDGE, 1960, 0.55, RIVER_TEAL);
   paintFarRidge(sheet, FAR_RIDGE, 1980, 1.4, RIVER_TEAL);
   paintNightHill(sheet, TEMPLE_HILL, 2060, 1.6, RIVER_TEAL);
   paintHillTemple(transformSheet(sheet, { x: 150, y: 1834 }));
-  paintNightMist(sheet, '-300,1930 150,1926 600,1966 1300,1970', 80, SKY_TEAL);
+  paintMistBand(sheet, '-300,1930 150,1926 600,1966 1300,1970', 80, SKY_TEAL);
 }
 
 function paintMoonlitBridge(sheet: Sheet): void {
@@ -110,57 +125,31 @@ function paintRiver(sheet: Sheet): void {
   paintShoreReeds(transformSheet(sheet, { x: 50, y: 2560, scale: 1.1 }), BLUE_INK, 1.1);
 }
 
-function paintMooringPost(sheet: Sheet): void {
-  paintReflection(sheet, -300, 16, 40, 60, INK, 0.5);
-  paintStroke(sheet, '-300,12 -304,-76', {
-    ...BARK,
-    width: 17,
-    density: 1.9,
-    opacity: 1,
-    pressure: 1,
-    isFlat: true,
-  });
-  for (const rope of [
-    '-302,-52 -272,-36 -246,-44 -226,-62',
-    '-312,-56 -293,-58',
-    '-312,-49 -293,-51',
-  ]) {
-    paintStroke(sheet, rope, {
-      width: 4,
-      pigment: OCHRE,
-      density: 0.45,
-      opacity: 1,
-      pressure: 1,
-      roughness: 0.5,
-    });
-  }
-}
-
 function paintMooredBoat(sheet: Sheet): void {
   paintReflection(sheet, 0, 10, 420, 110, INK, 0.55);
   paintLightReflection(transformSheet(sheet, { x: -220, y: 14 }), 90, 250, ORANGE, 0.65);
-  paintBoatLantern(transformSheet(sheet, { x: -240, y: -196 }));
-  paintSampanDeck(sheet);
-  paintStroke(sheet, LANTERN_POLE, {
-    width: 7,
-    density: 2,
-    pressure: [1, 0.8, 0.5],
-    roughness: 0.6,
+  const lantern = transformSheet(sheet, { x: -240, y: -196 });
+  paintLanternGlow(lantern, 1);
+  paintLantern(lantern);
+  paintSampan(sheet, () => {
+    paintStroke(sheet, LANTERN_POLE, {
+      width: 7,
+      density: 2,
+      pressure: [1, 0.8, 0.5],
+      roughness: 0.6,
+    });
+    paintSampanCabin(transformSheet(sheet, { x: 74, y: -4, scale: 0.9 }), 'lamplit');
+    paintSeatedPoet(transformSheet(sheet, { x: -82, y: -38, scale: 0.86 }));
   });
-  paintSampanCabin(transformSheet(sheet, { x: 74, y: -4, scale: 0.9 }));
-  paintSeatedMoonGazer(transformSheet(sheet, { x: -82, y: -38, scale: 0.86 }));
-  paintSampanHull(sheet);
-  paintMooringPost(sheet);
+  paintReflection(sheet, -300, 16, 40, 60, INK, 0.5);
+  paintMooringPost(transformSheet(sheet, { x: -300, y: 12 }), [74, -74]);
 }
 
 export const artwork = defineBackdrop({
   paint: (sheet) => {
     paintDistance(transformSheet(sheet, { seed: 1 }));
     paintRiver(transformSheet(sheet, { seed: 2 }));
-    paintNightWillow(
-      transformSheet(sheet, { x: 1170, y: 180, isMirrored: true, seed: 4 }),
-      RIVER_TEAL,
-    );
+
     paintMooredBoat(
       transformSheet(sheet, { x: 340, y: 2186, scale: 1.18, isMirrored: true, seed: 3 }),
     );

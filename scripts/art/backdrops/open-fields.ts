@@ -1,5 +1,5 @@
 import { defineBackdrop } from '../engine/backdrop';
-import { LEAF_PRESSURE, paintDot, paintStroke, paintWash } from '../engine/brush';
+import { LEAF_PRESSURE, paintStroke, paintWash } from '../engine/brush';
 import {
   GAMBOGE,
   INDIGO,
@@ -12,17 +12,19 @@ import {
 } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { paintOx } from '../subjects/animals/ox';
-import { paintFarRidge } from '../subjects/landscape/farRidge';
+import { paintFarRidges, type FarRidge } from '../subjects/landscape/farRidge';
 import { paintFarmer } from '../subjects/people/farmer';
 import { paintHerdBoy } from '../subjects/people/herdBoy';
 import { paintCropField, type CropField } from '../subjects/plants/cropField';
 import { paintTallGrass } from '../subjects/plants/grass';
 import { paintMillet } from '../subjects/plants/millet';
 import { paintShrub } from '../subjects/plants/shrub';
+import { paintHighSun } from '../subjects/sky/sun';
 import { paintShadeTree } from '../subjects/trees/shadeTree';
 import { paintGradedWash } from '../techniques/gradedWash';
 
 const RIPE_GOLD = mixPigments(GAMBOGE, OCHRE, 0.15);
+const SUN_GOLD = mixPigments(GAMBOGE, ORANGE, 0.2);
 const HILL_GREEN = mixPigments(MALACHITE, INDIGO, 0.4);
 
 const FIELDS: readonly CropField[] = [
@@ -62,34 +64,16 @@ const HEDGES = [
   [1110, 1730, 0.38],
   [1072, 1736, 0.24],
 ];
+const FAR_RIDGES: readonly FarRidge[] = [
+  ['420,1640 640,1530 800,1490 950,1400 1080,1420 1260,1500', 1680, 0.08],
+  ['-80,1600 120,1540 300,1570 460,1650 700,1740', 1780, 0.12],
+  ['600,1790 780,1706 900,1712 1060,1684 1260,1700', 1810, 0.32],
+];
 
 function paintSky(sheet: Sheet): void {
   paintGradedWash(sheet, -20, 1000, GAMBOGE, 0.15);
-  paintDot(sheet, 985, 470, 170, {
-    pigment: GAMBOGE,
-    density: 0.16,
-    bleed: 40,
-    softness: 1,
-    jitter: 0.02,
-  });
-  paintDot(sheet, 985, 470, 86, {
-    pigment: mixPigments(GAMBOGE, ORANGE, 0.2),
-    density: 0.44,
-    opacity: 1,
-    jitter: 0.008,
-    bleed: 6,
-    rim: 0.3,
-    roughness: 2.5,
-  });
-  paintFarRidge(
-    sheet,
-    '420,1640 640,1530 800,1490 950,1400 1080,1420 1260,1500',
-    1680,
-    0.08,
-    HILL_GREEN,
-  );
-  paintFarRidge(sheet, '-80,1600 120,1540 300,1570 460,1650 700,1740', 1780, 0.12, HILL_GREEN);
-  paintFarRidge(sheet, '600,1790 780,1706 900,1712 1060,1684 1260,1700', 1810, 0.32, HILL_GREEN);
+  paintHighSun(sheet, { x: 985, y: 470, radius: 86, pigment: SUN_GOLD, density: 0.42 });
+  paintFarRidges(sheet, FAR_RIDGES, HILL_GREEN);
 }
 
 function paintFields(sheet: Sheet): void {

@@ -20,9 +20,9 @@ import { paintCliffs, type Cliff } from '../subjects/landscape/cliff';
 import { paintFarRidge } from '../subjects/landscape/farRidge';
 import type { MountainPalette } from '../subjects/landscape/mountain';
 import { paintBoatman } from '../subjects/people/boatman';
-import { paintPoet } from '../subjects/people/poet';
+import { paintStandingPoet } from '../subjects/people/poet';
 import { paintScrollCloud } from '../subjects/sky/scrollCloud';
-import { paintSkyGlow, paintSunDisc } from '../subjects/sky/sun';
+import { paintLowSun, paintSkyGlow } from '../subjects/sky/sun';
 import { BARK } from '../subjects/trees/bark';
 import { paintPineFoliage } from '../subjects/trees/pine';
 import { paintReflection } from '../subjects/water/reflection';
@@ -82,8 +82,7 @@ const NEAR_CLIFFS: Cliff[] = [
   },
   {
     ...LEFT_BANK,
-    skyline:
-      '-40,1330 20,1320 52,1400 62,1560 72,1690 130,1716 205,1740 232,1870 270,1920 300,2090',
+    skyline: '-40,1330 0,1330 22,1410 28,1560 40,1700 130,1724 205,1740 232,1870 270,1920 300,2090',
     baseY: 2100,
     mistHeight: 26,
     strength: 0.95,
@@ -91,7 +90,7 @@ const NEAR_CLIFFS: Cliff[] = [
   {
     ...RIGHT_BANK,
     skyline:
-      '930,2130 960,2000 1005,1950 1022,1780 1060,1722 1102,1690 1112,1540 1135,1440 1210,1420',
+      '930,2130 960,2000 1005,1950 1022,1780 1060,1730 1128,1700 1142,1540 1164,1440 1210,1420',
     baseY: 2140,
     mistHeight: 26,
     strength: 0.95,
@@ -121,9 +120,9 @@ const FAR_SKYLINE = '280,1800 400,1740 470,1790 540,1830 620,1815 690,1800 740,1
 
 function paintDawn(sheet: Sheet): void {
   paintGradedWash(sheet, -20, 860, DAWN_PINK, 0.1);
-  paintSkyGlow(sheet, 600, 1620, 560, DAWN_PINK, 0.07);
-  paintSkyGlow(sheet, 660, 1760, 240, GAMBOGE, 0.16);
-  paintSunDisc(sheet, 664, 1752, 58, ORANGE, 0.8);
+  paintSkyGlow(sheet, { x: 600, y: 1620, radius: 560, pigment: DAWN_PINK, density: 0.07 });
+  paintSkyGlow(sheet, { x: 660, y: 1760, radius: 240, pigment: GAMBOGE, density: 0.16 });
+  paintLowSun(sheet, { x: 664, y: 1752, radius: 58, pigment: ORANGE, density: 0.8 });
 }
 
 /** Paints a pine bough that grows to the left from the origin, with a gibbon hanging from it. */
@@ -138,7 +137,7 @@ function paintBoat(sheet: Sheet): void {
   paintReflection(sheet, -10, 52, 110, 70, VERMILION, 0.2);
   paintRiverJunk(sheet, mixPigments(VERMILION, ORANGE, 0.15), (deck) => {
     paintBoatman(transformSheet(deck, { x: -102, y: -14, scale: 0.72 }));
-    paintPoet(transformSheet(deck, { x: 88, y: -7, scale: 0.68 }));
+    paintStandingPoet(transformSheet(deck, { x: 90, y: -7, scale: 0.38, isMirrored: true }));
   });
   paintJunkWake(sheet, DARK_JADE);
 }

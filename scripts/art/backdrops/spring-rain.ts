@@ -13,9 +13,10 @@ import { transformSheet, type Sheet } from '../engine/sheet';
 import { parsePoints } from '../engine/spline';
 import { BLUETAIL_PLUMAGE, paintSongbird } from '../subjects/birds/songbird';
 import { paintInn } from '../subjects/buildings/inn';
-import { paintFarRidge } from '../subjects/landscape/farRidge';
+import { paintFarRidges, type FarRidge } from '../subjects/landscape/farRidge';
 import { paintGrassTuft } from '../subjects/plants/grass';
 import { paintRain, paintRaindrop, paintRaindropRings } from '../subjects/sky/rain';
+import { paintSkyGlow } from '../subjects/sky/sun';
 import { PEACH_PINK } from '../subjects/trees/peachBlossom';
 import { paintPeachBranch, type PeachBranch } from '../subjects/trees/peachBranch';
 import { paintWeepingWillow } from '../subjects/trees/weepingWillow';
@@ -29,20 +30,24 @@ const PERCH: PeachBranch = {
     ['-40,2110 80,2040 100,2036 220,1972 250,1974 380,1998 520,1996 640,2040', 44],
     ['10,2070 44,1950 26,1860 60,1780 130,1716', 20],
     ['110,2036 190,2100 210,2102 350,2130', 16],
-    ['30,1870 8,1720 36,1580 14,1470 40,1340', 12],
+    ['30,1870 4,1720 24,1580 6,1470 30,1340', 12],
   ],
   blossomCenters:
-    '34,2000 110,2066 18,1890 70,1772 118,1752 14,1690 20,1560 18,1450 170,2100 236,2124 300,2100 596,2034 36,2120 76,1836 196,2044 410,2020',
-  budCenters: '40,1338 44,1400 352,2132 644,2042 138,1708  40,1624',
+    '34,2000 110,2066 18,1890 70,1772 118,1752 10,1690 12,1560 10,1450 170,2100 236,2124 300,2100 596,2034 36,2120 76,1836 196,2044 410,2020',
+  budCenters: '30,1338 32,1400 352,2132 644,2042 138,1708 30,1624',
 };
 const OVERHANG: PeachBranch = {
   branches: [
-    ['-30,370 110,330 130,330 250,280 400,250', 24],
-    ['220,296 270,230 330,196', 10],
+    ['-30,300 110,292 130,292 270,272 430,256', 24],
+    ['220,280 280,226 350,196', 10],
   ],
-  blossomCenters: '60,326 200,304 270,236 330,272',
-  budCenters: '402,250 334,194 372,244',
+  blossomCenters: '50,282 220,280 284,222 350,276',
+  budCenters: '432,256 354,194 402,248',
 };
+const FAR_RIDGES: readonly FarRidge[] = [
+  ['-90,1480 80,1380 200,1430 330,1410 480,1540 700,1640', 1660, 0.11],
+  ['60,1800 240,1660 360,1670 500,1590 620,1640 820,1780', 1830, 0.12],
+];
 
 function paintSky(sheet: Sheet): void {
   paintGradedWash(sheet, -20, 900, RAIN_VIOLET, 0.12);
@@ -57,27 +62,8 @@ function paintSky(sheet: Sheet): void {
       mottle: 0.7,
     });
   }
-  paintDot(sheet, 380, 1760, 520, {
-    aspect: 0.5,
-    pigment: DAWN_PINK,
-    density: 0.1,
-    bleed: 90,
-    softness: 1,
-  });
-  paintFarRidge(
-    sheet,
-    '-90,1480 80,1380 200,1430 330,1410 480,1540 700,1640',
-    1660,
-    0.11,
-    RAIN_VIOLET,
-  );
-  paintFarRidge(
-    sheet,
-    '60,1800 240,1660 360,1670 500,1590 620,1640 820,1780',
-    1830,
-    0.12,
-    RAIN_VIOLET,
-  );
+  paintSkyGlow(sheet, { x: 380, y: 1760, radius: 520, pigment: DAWN_PINK, density: 0.1 }, 0.5);
+  paintFarRidges(sheet, FAR_RIDGES, RAIN_VIOLET);
 }
 
 function paintCourtyard(sheet: Sheet): void {
@@ -155,14 +141,14 @@ function paintFallenPetals(sheet: Sheet): void {
       paintPetal(sheet, x + random(-70, 70), y + random(-24, 24), random(0.2, 0.55));
     }
   }
-  for (const [x, y] of parsePoints('30,760 62,930 40,1160 440,376')) {
-    paintPetal(sheet, x, y, 0.35);
+  for (const [x, y] of parsePoints('26,800 36,960 24,1160 470,310')) {
+    paintPetal(sheet, x, y, 0.3);
   }
 }
 
 function paintShower(sheet: Sheet): void {
-  paintRain(sheet, { top: -50, bottom: 290, spacing: 110, density: 0.32 });
-  paintRain(sheet, { top: 290, bottom: 1670, spacing: 150, density: 0.12 });
+  paintRain(sheet, { top: -50, bottom: 230, spacing: 110, density: 0.32 });
+  paintRain(sheet, { top: 230, bottom: 1670, spacing: 150, density: 0.12 });
   paintRain(sheet, { top: 1672, bottom: 2150, spacing: 94, density: 0.3 });
   for (const [x, y] of parsePoints('698,1840 696,1886  644,2060 352,2150')) {
     paintRaindrop(transformSheet(sheet, { x, y }));

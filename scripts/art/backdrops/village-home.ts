@@ -8,8 +8,8 @@ import { paintHamlet } from '../subjects/buildings/hamlet';
 import { paintThatchedHouse } from '../subjects/buildings/thatchedHouse';
 import { paintWattleFence } from '../subjects/buildings/wattleFence';
 import { paintFlagstone } from '../subjects/landscape/flagstone';
-import { paintFestivalLantern } from '../subjects/objects/festivalLantern';
 import { paintFirecrackers } from '../subjects/objects/firecrackers';
+import { paintLantern } from '../subjects/objects/lantern';
 import { paintOldTraveller } from '../subjects/people/oldTraveller';
 import { paintSewingMother } from '../subjects/people/sewingMother';
 import { paintBoyCoveringEars, paintWavingGirl } from '../subjects/people/villageChildren';
@@ -17,7 +17,6 @@ import { paintTallGrass } from '../subjects/plants/grass';
 import { paintShrub } from '../subjects/plants/shrub';
 import { DAWN_ROSE, paintVillageSunrise } from '../subjects/sky/villageSunrise';
 import type { Branch } from '../subjects/trees/bark';
-import { paintPeachBranch } from '../subjects/trees/peachBranch';
 import { paintPeachTree } from '../subjects/trees/peachTree';
 import { paintGradedWash } from '../techniques/gradedWash';
 import { paintInHaze } from '../techniques/haze';
@@ -120,21 +119,6 @@ function paintGardens(sheet: Sheet): void {
   paintTallGrass(sheet, '780,2560 1000,2510 1200,2470', 171, 1.1);
 }
 
-function paintLanternBranch(sheet: Sheet): void {
-  paintStroke(sheet, '1124,270 1124,580', { width: 2.5, pressure: 1, roughness: 0.4 });
-  for (const [x, y] of parsePoints('1124,430 1124,570')) {
-    paintFestivalLantern(transformSheet(sheet, { x, y, scale: 0.94 }));
-  }
-  paintPeachBranch(sheet, {
-    branches: [
-      ['1200,250 1100,280 1080,278 970,330 820,346', 22],
-      ['1084,280 1010,226 930,212', 10],
-    ],
-    blossomCenters: '1140,250 1040,296 1000,222 950,338 880,340',
-    budCenters: '820,346 930,212 1066,250',
-  });
-}
-
 function paintVillageHome(sheet: Sheet): void {
   paintVillageSunrise(transformSheet(sheet, { seed: 1 }));
   paintOrchard(transformSheet(sheet, { seed: 12 }));
@@ -145,6 +129,7 @@ function paintVillageHome(sheet: Sheet): void {
   paintFirecrackers(
     transformSheet(sheet, { x: 538, y: 1858, scale: 0.85, rotation: 0.06, seed: 5 }),
   );
+  paintLantern(transformSheet(sheet, { x: 986, y: 1918, scale: 0.74, seed: 14 }));
   paintOldTraveller(
     transformSheet(sheet, {
       x: 122,
@@ -161,7 +146,6 @@ function paintVillageHome(sheet: Sheet): void {
   );
   paintSewingMother(transformSheet(sheet, { x: 1066, y: 2186, scale: 1, seed: 9 }));
   paintGardens(transformSheet(sheet, { seed: 10 }));
-  paintLanternBranch(transformSheet(sheet, { seed: 11 }));
 }
 
 export const artwork = defineBackdrop({ paint: paintVillageHome });

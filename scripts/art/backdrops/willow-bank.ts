@@ -1,27 +1,29 @@
 import { defineBackdrop } from '../engine/backdrop';
 import { LEAF_PRESSURE, paintDot, paintStroke } from '../engine/brush';
-import { smoothstep } from '../engine/math';
-import { GAMBOGE, INDIGO, INK, MALACHITE, OCHRE, mixPigments } from '../engine/pigments';
+import { lerp, smoothstep } from '../engine/math';
+import { GAMBOGE, INDIGO, INK, MALACHITE, mixPigments } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { paintDistantEgret } from '../subjects/birds/distantEgret';
 import { ORIOLE_PLUMAGE, paintSongbird } from '../subjects/birds/songbird';
 import { paintSwallow } from '../subjects/birds/swallow';
-import { paintSkiff, paintSkiffAwning } from '../subjects/boats/skiff';
+import { paintMooringPost } from '../subjects/boats/mooringPost';
+import { paintSampan, paintSampanCabin } from '../subjects/boats/sampan';
 import { paintRiversideVillage } from '../subjects/buildings/riversideVillage';
-import { paintFarRidge } from '../subjects/landscape/farRidge';
+import { paintFarRidges, type FarRidge } from '../subjects/landscape/farRidge';
 import { paintGrassyBank } from '../subjects/landscape/grassyBank';
 import { paintKite, paintKiteString } from '../subjects/objects/kite';
 import { KITE_FLYER_HAND, paintKiteFlyer } from '../subjects/people/kiteFlyer';
-import { BARK, paintBranches } from '../subjects/trees/bark';
+import { paintSkyGlow } from '../subjects/sky/sun';
+import { paintBranches } from '../subjects/trees/bark';
 import { paintWeepingWillow } from '../subjects/trees/weepingWillow';
 import { paintWillowFrond } from '../subjects/trees/willowFrond';
 import { paintReflection } from '../subjects/water/reflection';
 import { paintGradedWash } from '../techniques/gradedWash';
 
 const RIVER_BLUE = mixPigments(INDIGO, MALACHITE, 0.35);
-/** Each frond as x and length; only those beside the verse hang below y 405. */
+/** Each frond as x and length. */
 const HANGING_FRONDS = [
-  [0, 1150],
+  [-14, 1150],
   [20, 620],
   [90, 400],
   [150, 420],
@@ -30,23 +32,21 @@ const HANGING_FRONDS = [
   [360, 180],
   [460, 130],
 ];
+const FAR_RIDGES: readonly FarRidge[] = [
+  ['600,1640 760,1470 850,1440 960,1250 1040,1280 1130,1170 1260,1300', 1620, 0.1],
+  ['420,1960 560,1880 680,1870 800,1760 900,1620 990,1630 1090,1560 1260,1640', 1990, 0.165],
+];
 
 /** Thins the fronds behind the status bar and the verse. */
 function getFrondVisibility(x: number, y: number): number {
-  const statusBarWeight = smoothstep(300, 160, y);
-  const verseWeight = smoothstep(50, 94, x) * smoothstep(330, 405, y);
-  return (1 - 0.85 * statusBarWeight) * (1 - 0.86 * verseWeight);
+  const headerWeight = smoothstep(150, 230, y) * smoothstep(340, 280, y);
+  const marginWeight = 0.2 * smoothstep(58, 30, x);
+  return lerp(0.14, 1, Math.max(headerWeight, marginWeight));
 }
 
 function paintSky(sheet: Sheet): void {
   paintGradedWash(sheet, -20, 820, RIVER_BLUE, 0.11);
-  paintDot(sheet, 660, 1680, 420, {
-    aspect: 0.5,
-    pigment: GAMBOGE,
-    density: 0.13,
-    bleed: 80,
-    softness: 1,
-  });
+  paintSkyGlow(sheet, { x: 660, y: 1680, radius: 420, pigment: GAMBOGE, density: 0.13 }, 0.5);
   for (const [x, length] of HANGING_FRONDS) {
     const density = sheet.random(0.5, 0.8);
     paintWillowFrond(sheet, {
@@ -58,24 +58,11 @@ function paintSky(sheet: Sheet): void {
       mask: getFrondVisibility,
     });
   }
-  paintSwallow(transformSheet(sheet, { x: 345, y: 300, scale: 0.62, rotation: -0.3, seed: 1 }));
+  paintSwallow(transformSheet(sheet, { x: 365, y: 272, scale: 0.62, rotation: -0.3, seed: 1 }));
 }
 
 function paintHillsAndEgrets(sheet: Sheet): void {
-  paintFarRidge(
-    sheet,
-    '600,1640 760,1470 850,1440 960,1250 1040,1280 1130,1170 1260,1300',
-    1620,
-    0.1,
-    RIVER_BLUE,
-  );
-  paintFarRidge(
-    sheet,
-    '420,1960 560,1880 680,1870 800,1760 900,1620 990,1630 1090,1560 1260,1640',
-    1990,
-    0.165,
-    RIVER_BLUE,
-  );
+  paintFarRidges(sheet, FAR_RIDGES, RIVER_BLUE);
   for (const [x, y, scale] of [
     [872, 1712, 0.8],
     [948, 1684, 0.72],
@@ -102,7 +89,8 @@ function paintWillowWithOrioles(sheet: Sheet): void {
 
 function paintMooredBoat(sheet: Sheet): void {
   paintReflection(sheet, 920, 2180, 340, 80, mixPigments(RIVER_BLUE, INK, 0.3), 0.3);
-  paintSkiff(transformSheet(sheet, { x: 920, y: 2174, scale: 0.95 }), paintSkiffAwning);
+  const boat = transformSheet(sheet, { x: 920, y: 2174, scale: 0.8 });
+  paintSampan(boat, () => paintSampanCabin(transformSheet(boat, { x: 20, scale: 0.84 }), 'dark'));
   paintStroke(sheet, '740,2172 830,2181 920,2185 1020,2181 1110,2172', {
     width: 18,
     pigment: RIVER_BLUE,
@@ -112,28 +100,7 @@ function paintMooredBoat(sheet: Sheet): void {
     pressure: LEAF_PRESSURE,
     roughness: 3,
   });
-  paintStroke(sheet, '596,2204 600,2124', {
-    ...BARK,
-    width: 17,
-    pressure: 1,
-    dryness: 0.15,
-    isFlat: true,
-    opacity: 1,
-  });
-  for (const rope of [
-    '590,2142 620,2148 680,2152 732,2112',
-    '588,2134 610,2139',
-    '588,2150 609,2154',
-  ]) {
-    paintStroke(sheet, rope, {
-      width: 4,
-      pigment: mixPigments(OCHRE, INK, 0.2),
-      density: 1.1,
-      opacity: 1,
-      pressure: 1,
-      roughness: 0.6,
-    });
-  }
+  paintMooringPost(transformSheet(sheet, { x: 600, y: 2206 }), [132, -84]);
 }
 
 function paintRiver(sheet: Sheet): void {

@@ -8,7 +8,7 @@ import { paintLowBank } from '../subjects/landscape/lowBank';
 import { paintSnowyRock } from '../subjects/landscape/rock';
 import { SNOW_SHADOW, paintSnowMountain } from '../subjects/landscape/snowMountain';
 import { paintShoreReeds } from '../subjects/plants/shoreReeds';
-import { paintNightSky } from '../subjects/sky/nightSky';
+import { paintDeepWash, paintPaleSky } from '../subjects/sky/nightSky';
 import type { Branch } from '../subjects/trees/bark';
 import { paintPlumTree } from '../subjects/trees/plumTree';
 import { paintSnowyFir } from '../subjects/trees/snowyFir';
@@ -25,23 +25,22 @@ const SHORELINES = [
   '-140,1822 200,1812 400,1812 570,1802',
 ];
 const SNOWDRIFTS = [
-  '-30,2222 80,2204 220,2226',
+  '-30,2240 60,2226 170,2244',
+  '140,2214 216,2202 310,2214',
   '60,2320 180,2296 310,2316',
   '-60,2420 90,2390 260,2430',
   '120,2520 260,2484 400,2520',
 ];
 const NEAR_BANK =
-  '-80,2110 160,2090 290,2096 350,2150 330,2210 390,2270 330,2350 400,2450 520,2580 -80,2580';
-const PLUM_TRUNK: Branch = ['70,2200 92,2120 92,2120 70,2060 70,2060 112,2004 126,1976', 38];
+  '-80,2070 140,2072 310,2096 408,2146 370,2210 390,2270 330,2350 400,2450 520,2580 -80,2580';
+const PLUM_TRUNK: Branch = ['214,2204 236,2130 236,2130 218,2066 218,2066 246,1990 250,1950', 32];
 const PLUM_BRANCHES: readonly Branch[] = [
-  ['110,2004 200,1984 200,1984 270,1966 340,1916 410,1900', 17],
-  ['88,2110 160,2080 160,2080 240,2074 340,2026', 14],
-  ['76,2060 40,2020 40,2020 26,1950', 12],
-  ['270,1966 300,1910 310,1850', 8],
-  ['270,1966 330,1978 400,1966', 7],
-  ['120,1986 142,1950 186,1926', 8],
-  ['160,2080 186,2040 236,2018', 7],
-  ['84,2104 46,2094 14,2062', 8],
+  ['244,1994 300,1962 300,1962 350,1916 420,1896', 14],
+  ['232,2122 290,2090 290,2090 340,2036 410,2010', 12],
+  ['248,1966 206,1912 206,1912 150,1884 96,1880', 11],
+  ['250,1956 270,1904 262,1846', 9],
+  ['300,1962 356,1974 416,1956', 7],
+  ['220,2070 190,2020 178,1976', 8],
 ];
 const FIRS = [
   [986, 1826, 0.5],
@@ -139,8 +138,8 @@ function paintSnowdrifts(sheet: Sheet): void {
 
 function paintGarden(sheet: Sheet): void {
   paintLowBank(sheet, NEAR_BANK, SNOW_SHADOW, 0.02);
-  paintSnowyWall(transformSheet(sheet, { x: 200, y: 2150, scale: 0.94 }));
-  paintStroke(sheet, '-30,2156 90,2150 196,2158 280,2102', {
+  paintSnowyWall(transformSheet(sheet, { y: 2150 }));
+  paintStroke(sheet, '-30,2156 90,2150 240,2158 392,2152', {
     ...WHITE_FILL,
     density: 0.3,
     width: 30,
@@ -166,13 +165,12 @@ function paintSnowfall(sheet: Sheet): void {
 
 export const artwork = defineBackdrop({
   paint: (sheet) => {
-    paintNightSky(sheet, {
-      pigment: SKY_GREY,
-      paleDensity: 0.27,
-      deepPigment: RIVER_SLATE,
-      deepDensity: 0.66,
-      deepStartY: 1690,
-      deepEndY: 1980,
+    paintPaleSky(sheet, SKY_GREY, 0.27);
+    paintDeepWash(sheet, {
+      pigment: RIVER_SLATE,
+      density: 0.66,
+      startY: 1690,
+      transitionHeight: 290,
     });
     paintNightRipples(sheet, 1900, RIVER_SLATE);
     paintMountains(transformSheet(sheet, { seed: 1 }));

@@ -7,7 +7,7 @@ export interface OutputFile {
 export interface LimitCheck {
   /** The measured value, such as "size 120 KB". */
   measurement: string;
-  /** The requirement, such as "at most 160 KB". */
+  /** The requirement, such as "at most 140 KB". */
   limit: string;
   isSatisfied: boolean;
 }

@@ -28,4 +28,5 @@ export const GAMBOGE = createPigment(252, 202, 66);
 export const WHITE: Pigment = [-0.028, -0.04, -0.066];
 export const SAP_GREEN = mixPigments(GAMBOGE, MALACHITE, 0.55);
 export const ORANGE = mixPigments(GAMBOGE, VERMILION, 0.5);
+export const SKIN_TONE = mixPigments(OCHRE, ORANGE, 0.5);
 export const BLUE_INK = mixPigments(INK, INDIGO, 0.35);

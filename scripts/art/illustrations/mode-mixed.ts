@@ -1,28 +1,33 @@
 import { LEAF_PRESSURE, paintDot, paintStroke } from '../engine/brush';
-import { defineIllustration } from '../engine/illustration';
 import {
   GAMBOGE,
   MALACHITE,
   OCHRE,
+  ROUGE,
   SAP_GREEN,
   VERMILION,
-  WHITE,
   createPigment,
   mixPigments,
   type Pigment,
 } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
-import { paintBackgroundDisc } from '../techniques/backgroundDisc';
 import { WHITE_FILL } from '../techniques/markStyles';
+import { defineModeCard } from '../techniques/modeCard';
 import { paintOutlinedShape } from '../techniques/outlinedShape';
 
 const BLADE_PIGMENTS = [
   createPigment(78, 136, 196),
   mixPigments(MALACHITE, SAP_GREEN, 0.3),
   mixPigments(OCHRE, GAMBOGE, 0.75),
-  WHITE,
+  ROUGE,
 ];
-const BLADE_CONTOUR = { width: 4.6, roughness: 0.5, bleed: 1, dryness: [0, 0.2, 0.3] };
+const BLADE_CONTOUR = {
+  width: 4.6,
+  density: 1.1,
+  roughness: 0.8,
+  bleed: 1,
+  dryness: [0.1, 0.4, 0.55],
+};
 const BREEZE_ARCS = [
   '-114,-42 -116,-4 -104,32',
   '-34,-122 0,-128 34,-122',
@@ -32,7 +37,7 @@ const BREEZE_ARCS = [
 function paintBlade(sheet: Sheet, pigment: Pigment): void {
   paintOutlinedShape(sheet, {
     edges: ['0,0 40,-50', '40,-50 52,-26 54,0', '54,0 0,0'],
-    fill: { pigment, density: 0.5, mottle: 0.6, roughness: 0.5 },
+    fill: { pigment, density: 0.25, mottle: 0.9, roughness: 0.5 },
     contour: BLADE_CONTOUR,
   });
 }
@@ -40,17 +45,24 @@ function paintBlade(sheet: Sheet, pigment: Pigment): void {
 function paintFold(sheet: Sheet, pigment: Pigment): void {
   paintOutlinedShape(sheet, {
     edges: ['0,0 -2,-56 -8,-116', '-8,-116 28,-90 42,-50 0,0'],
-    fill: { pigment, density: 1.15, mottle: 0.6, roughness: 0.5 },
+    fill: { pigment, density: 0.3, mottle: 0.8, roughness: 1, bleed: 3 },
     contour: BLADE_CONTOUR,
+    paintInterior: (mask) =>
+      paintStroke(sheet, '0,-116 20,-64 10,-4', {
+        width: 50,
+        pigment,
+        density: 0.6,
+        pressure: [0.7, 1, 0.7],
+        load: [1.7, 1, 0.4],
+        side: 0.7,
+        dryness: [0, 0.25, 0.55],
+        streak: 0.6,
+        mask,
+      }),
   });
 }
 
-function paintScene(sheet: Sheet): void {
-  paintBackgroundDisc(transformSheet(sheet, { scale: 0.52 }), {
-    pigment: VERMILION,
-    density: 0.5,
-    accentPigment: VERMILION,
-  });
+function paintPinwheel(sheet: Sheet): void {
   for (const arc of BREEZE_ARCS) {
     paintStroke(sheet, arc, { ...WHITE_FILL, width: 7, pressure: LEAF_PRESSURE, roughness: 0.5 });
   }
@@ -75,9 +87,7 @@ function paintScene(sheet: Sheet): void {
   });
 }
 
-export const artwork = defineIllustration({
-  width: 300,
-  height: 300,
-  maxKilobytes: 20,
-  paint: (sheet) => paintScene(transformSheet(sheet, { x: 150, y: 150 })),
+export const artwork = defineModeCard({
+  discPigment: mixPigments(VERMILION, ROUGE, 0.4),
+  paintSubject: paintPinwheel,
 });

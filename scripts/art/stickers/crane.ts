@@ -4,53 +4,31 @@ import { transformSheet, type Sheet } from '../engine/sheet';
 import { defineSticker } from '../engine/sticker';
 import { paintCrane } from '../subjects/birds/crane';
 import { paintTower } from '../subjects/buildings/tower';
+import { paintOutlinedCloud, type OutlinedCloud } from '../subjects/sky/outlinedCloud';
 import { paintPeachBlossom } from '../subjects/trees/peachBlossom';
 import { paintBackgroundDisc } from '../techniques/backgroundDisc';
-import { paintOutlinedShape } from '../techniques/outlinedShape';
 
-const AMBER = mixPigments(OCHRE, GAMBOGE, 0.4);
-const CLOUD_LINE = {
-  width: 8,
-  pigment: AMBER,
-  density: 1.4,
-  load: 1,
-  pressure: [0.5, 1, 0.8, 0.3],
+const CLOUD: OutlinedCloud = {
+  lobes: [
+    '-222,282 -260,276 -270,240 -238,220',
+    '-238,220 -212,194 -172,208',
+    '-172,208 -136,192 -100,206 -90,234',
+    '-90,234 -56,222 -28,246',
+    '-28,246 20,230 70,244 130,254 190,250 232,226',
+    '232,226 204,282 130,300',
+    '130,300 92,322 40,308',
+    '40,308 -10,326 -64,304',
+    '-64,304 -102,320 -142,298',
+    '-142,298 -190,310 -222,282',
+  ],
+  curls: [
+    '-222,282 -220,250 -192,238 -178,258 -194,266',
+    '-64,304 -62,274 -88,256 -110,272 -94,284',
+  ],
+  linePigment: mixPigments(OCHRE, GAMBOGE, 0.3),
+  underside: '-270,260 -130,310 60,320 240,260',
+  shadePigment: GAMBOGE,
 };
-const CLOUD_LOBES = [
-  '-222,282 -260,276 -270,240 -238,220',
-  '-238,220 -212,194 -172,208',
-  '-172,208 -136,192 -100,206 -90,234',
-  '-90,234 -56,222 -28,246',
-  '-28,246 20,230 70,244 130,254 190,250 232,226',
-  '232,226 204,282 130,300',
-  '130,300 92,322 40,308',
-  '40,308 -10,326 -64,304',
-  '-64,304 -102,320 -142,298',
-  '-142,298 -190,310 -222,282',
-];
-const CLOUD_CURLS = [
-  '-222,282 -220,250 -192,238 -178,258 -194,266',
-  '-64,304 -62,274 -88,256 -110,272 -94,284',
-];
-
-function paintCloud(sheet: Sheet): void {
-  paintOutlinedShape(sheet, {
-    edges: CLOUD_LOBES,
-    fill: { pigment: GAMBOGE, density: 0.04 },
-    contour: CLOUD_LINE,
-    paintInterior: (mask) =>
-      paintStroke(sheet, '-270,260 -130,310 60,320 240,260', {
-        width: 70,
-        pigment: GAMBOGE,
-        density: 0.4,
-        pressure: 1,
-        bleed: 14,
-        softness: 1,
-        mask,
-      }),
-  });
-  for (const path of CLOUD_CURLS) paintStroke(sheet, path, CLOUD_LINE);
-}
 
 function paintBlossomSprig(sheet: Sheet): void {
   paintStroke(sheet, '-150,-256 -158,-210 -180,-160 -178,-100', {
@@ -73,7 +51,7 @@ function paintSpringSky(sheet: Sheet): void {
     accentPigment: mixPigments(MALACHITE, INDIGO, 0.4),
   });
   paintTower(transformSheet(sheet, { x: -166, y: 204, scale: 0.5, seed: 2 }));
-  paintCloud(sheet);
+  paintOutlinedCloud(sheet, CLOUD);
   paintBlossomSprig(sheet);
 }
 

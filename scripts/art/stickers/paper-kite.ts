@@ -33,8 +33,8 @@ function paintReel(sheet: Sheet): void {
 }
 
 function paintSubject(sheet: Sheet): void {
-  paintKite(transformSheet(sheet, { x: 6, y: -96, scale: 1.04, rotation: -0.16, seed: 2 }));
-  paintKiteString(sheet, '6,-96 -40,20 -104,116 -166,166', 5.5);
+  paintKite(transformSheet(sheet, { x: 6, y: -90, scale: 1.02, rotation: -0.16, seed: 2 }));
+  paintKiteString(sheet, '6,-90 -40,20 -104,116 -166,166', 5.5);
   paintReel(transformSheet(sheet, { x: -184, y: 176, rotation: -0.5 }));
 }
 

@@ -2,7 +2,7 @@ import { paintStroke, paintWash } from '../../engine/brush';
 import { BLUE_INK, GAMBOGE, INK, OCHRE, ORANGE, mixPigments } from '../../engine/pigments';
 import type { Sheet } from '../../engine/sheet';
 
-const WOOD = mixPigments(OCHRE, INK, 0.3);
+const WOOD = mixPigments(OCHRE, INK, 0.2);
 const GUNWALE = '-236,-66 -140,-40 0,-32 140,-40 240,-76';
 const HULL = `-236,-66 ${GUNWALE} 240,-76 214,-30 160,2 0,10 -150,2 -208,-28`;
 const DECK = '-236,-66 -236,-66 -130,-60 0,-56 130,-62 240,-76 240,-76 140,-30 0,-24 -140,-30';
@@ -15,17 +15,15 @@ const AWNING =
   '-52,-32 -52,-32 -58,-110 -96,-158 -96,-158 0,-158 96,-160 136,-120 146,-42 146,-42 50,-32';
 const CABIN_OPENING = '-136,-42 -134,-110 -96,-156 -58,-110 -52,-32';
 
-/** Paints the inside of the boat; passengers go between this and `paintSampanHull`. */
-export function paintSampanDeck(sheet: Sheet): void {
+function paintDeck(sheet: Sheet): void {
   paintWash(sheet, DECK, { pigment: WOOD, density: 0.6, opacity: 1, rim: 1.6, mottle: 0.6 });
 }
 
-/** Paints the near side of a boat, 476 units long. The origin is the centre of its waterline. */
-export function paintSampanHull(sheet: Sheet): void {
-  const mask = paintWash(sheet, HULL, { pigment: WOOD, density: 0.8, opacity: 1, mottle: 0.6 });
+function paintHull(sheet: Sheet): void {
+  const mask = paintWash(sheet, HULL, { pigment: WOOD, density: 0.7, opacity: 1, mottle: 0.6 });
   paintStroke(sheet, '-230,-44 -140,-4 0,4 150,-4 236,-52', {
     width: 44,
-    density: 0.7,
+    density: 0.55,
     pressure: 1,
     side: 0.7,
     streak: 0.8,
@@ -48,8 +46,7 @@ export function paintSampanHull(sheet: Sheet): void {
   });
 }
 
-/** Paints an arched bamboo-mat cabin whose lamplit opening faces left. */
-export function paintSampanCabin(sheet: Sheet): void {
+function paintLamplitOpening(sheet: Sheet): void {
   const openingMask = paintWash(sheet, CABIN_OPENING, {
     pigment: GAMBOGE,
     density: 0.6,
@@ -64,6 +61,12 @@ export function paintSampanCabin(sheet: Sheet): void {
     softness: 1,
     mask: openingMask,
   });
+}
+
+/** Paints an arched bamboo-mat cabin whose opening faces left, in the coordinates of the sampan. */
+export function paintSampanCabin(sheet: Sheet, interior: 'lamplit' | 'dark'): void {
+  if (interior === 'lamplit') paintLamplitOpening(sheet);
+  else paintWash(sheet, CABIN_OPENING, { pigment: WOOD, density: 1.6, opacity: 1 });
   const mask = paintWash(sheet, AWNING, {
     pigment: mixPigments(OCHRE, GAMBOGE, 0.25),
     density: 0.7,
@@ -100,4 +103,14 @@ export function paintSampanCabin(sheet: Sheet): void {
       dryness: [0.2, 0.5],
     });
   }
+}
+
+/**
+ * Paints a wooden boat, 476 units long, with its bow at (-236, -66). The origin is the centre of its
+ * waterline. `paintCargo` runs before the near side of the hull, which hides the foot of the cargo.
+ */
+export function paintSampan(sheet: Sheet, paintCargo: () => void): void {
+  paintDeck(sheet);
+  paintCargo();
+  paintHull(sheet);
 }

@@ -4,7 +4,7 @@ import { transformSheet, type Sheet } from '../../engine/sheet';
 import { WHITE_FILL } from '../../techniques/markStyles';
 import { paintCreel, paintFisherman } from '../people/fisherman';
 import { paintReflection } from '../water/reflection';
-import { paintSampanDeck, paintSampanHull } from './sampan';
+import { paintSampan } from './sampan';
 
 function paintFishingLine(sheet: Sheet): void {
   paintStroke(sheet, '0,0 2,110 0,210', { ...WHITE_FILL, width: 2, pressure: 1, roughness: 0 });
@@ -29,10 +29,10 @@ function paintFishingLine(sheet: Sheet): void {
 export function paintSnowyFishingBoat(sheet: Sheet): void {
   const boat = transformSheet(sheet, { scale: 0.86 });
   paintReflection(boat, 0, 10, 420, 100, INK, 0.5);
-  paintSampanDeck(boat);
-  paintCreel(transformSheet(sheet, { x: 112, y: -36 }));
-  paintFisherman(transformSheet(sheet, { x: -20, y: -30 }));
-  paintSampanHull(boat);
+  paintSampan(boat, () => {
+    paintCreel(transformSheet(sheet, { x: 112, y: -36 }));
+    paintFisherman(transformSheet(sheet, { x: -20, y: -30 }));
+  });
   for (const drift of ['-238,-72 -196,-60 -140,-49', '242,-82 204,-66 150,-50']) {
     paintStroke(boat, drift, {
       ...WHITE_FILL,

@@ -13,7 +13,7 @@ import {
 import { transformSheet, type Sheet } from '../../engine/sheet';
 import type { StrokeOptions } from '../../engine/style';
 import { paintOutlinedShape } from '../../techniques/outlinedShape';
-import { paintInnLantern } from '../objects/innLantern';
+import { paintLantern, paintLanternGlow } from '../objects/lantern';
 import { paintInnRoof } from './innRoof';
 
 const TIMBER: StrokeOptions = {
@@ -148,7 +148,9 @@ export function paintInn(sheet: Sheet): void {
   paintWalls(sheet);
   paintWindow(transformSheet(sheet, { x: -99, y: -122 }));
   paintDoorway(sheet);
-  paintInnLantern(transformSheet(sheet, { x: -282, y: -266 }));
+  const lantern = transformSheet(sheet, { x: -282, y: -210 });
+  paintLanternGlow(lantern, 0.3);
+  paintLantern(lantern);
   paintInnRoof(sheet);
   paintWineJar(transformSheet(sheet, { x: 14, y: 12 }));
   paintWineJar(transformSheet(sheet, { x: -38, y: 20, scale: 0.75 }));

@@ -1,92 +1,78 @@
-import { paintDot, paintStroke, paintWash } from '../../engine/brush';
+import { paintStroke, paintWash } from '../../engine/brush';
 import { BLUE_INK, INK, ROUGE, VERMILION, mixPigments } from '../../engine/pigments';
 import { transformSheet, type Sheet } from '../../engine/sheet';
-import { parsePoints, sampleSpline } from '../../engine/spline';
+import type { Mask } from '../../engine/style';
 import { WHITE_FILL } from '../../techniques/markStyles';
-import { SNOW_SHADOW } from '../landscape/snowMountain';
 
-const WALL_RED = mixPigments(mixPigments(VERMILION, ROUGE, 0.25), INK, 0.13);
-const FRONT_FACE = '-260,0 -260,-250 0,-250 0,0';
-const SIDE_FACE = '0,0 0,-250 76,-262 76,-60';
-const EAVES = '-260,-250 -120,-248 6,-248 6,-248 94,-266';
-const SNOW_CAP =
-  '-270,-262 -270,-300 -150,-304 -40,-300 30,-306 76,-302 96,-276 60,-268 6,-258 -60,-263 -130,-257 -200,-263';
+const WALL_RED = mixPigments(mixPigments(VERMILION, ROUGE, 0.25), INK, 0.1);
+const MOON_GATE = '54,2 28,-34 20,-80 38,-126 92,-154 146,-126 164,-80 156,-34 130,2';
+const STONE = {
+  pigment: BLUE_INK,
+  density: 0.4,
+  opacity: 1,
+  pressure: 1,
+  mottle: 0.9,
+  isFlat: true,
+};
 
-function paintFace(sheet: Sheet, outline: string, shadeDensity: number): void {
-  const mask = paintWash(sheet, outline, {
+interface WallSection {
+  left: number;
+  right: number;
+  height: number;
+}
+
+/** The sections step down from the gate towards the river. */
+const SECTIONS: readonly WallSection[] = [
+  { left: 300, right: 384, height: 84 },
+  { left: 196, right: 304, height: 136 },
+  { left: -20, right: 200, height: 200 },
+];
+
+function paintPlaster(sheet: Sheet, { left, right, height }: WallSection, mask: Mask): void {
+  const faceMask = paintWash(sheet, `${left},0 ${left},${-height} ${right},${-height} ${right},0`, {
     isPolygon: true,
     pigment: WALL_RED,
-    density: 0.8,
+    density: 0.72,
     opacity: 1,
-    mottle: 0.55,
+    mottle: 0.6,
     roughness: 2.5,
     bleed: 3,
-    granulation: 0.18,
+    mask,
   });
-  const shade = { pigment: mixPigments(WALL_RED, INK, 0.5), mottle: 0.9, mask };
-  paintWash(sheet, outline, { ...shade, isPolygon: true, density: shadeDensity });
-  paintStroke(sheet, EAVES, {
-    ...shade,
-    width: 110,
-    density: 0.4,
+  const plasterMask: Mask = (x, y) => faceMask(x, y) * mask(x, y);
+  paintStroke(sheet, `${left},${-height} ${right},${-height}`, {
+    width: 60,
+    pigment: mixPigments(WALL_RED, INK, 0.5),
+    density: 0.35,
     pressure: 1,
-    bleed: 10,
+    bleed: 8,
     softness: 0.7,
-    roughness: 12,
+    roughness: 10,
+    mask: plasterMask,
   });
-  paintStroke(sheet, '-260,-22 0,-22 0,-22 80,-80', {
-    width: 50,
-    pigment: BLUE_INK,
-    density: 0.6,
-    opacity: 1,
-    pressure: 1,
-    mottle: 0.9,
-    mask,
-  });
-  for (let x = -220; x <= 0; x += 55) {
-    paintStroke(sheet, `${x},-46 ${x},0`, { width: 3.5, density: 0.7, dryness: 0.3 });
-  }
+  paintStroke(sheet, `${left},-12 ${right},-12`, { ...STONE, width: 30, mask: plasterMask });
 }
 
-function paintCoping(sheet: Sheet): void {
-  paintStroke(sheet, EAVES, {
-    width: 26,
-    pigment: BLUE_INK,
-    density: 1.7,
-    opacity: 1,
-    pressure: [1, 1, 1, 0.6],
-  });
-  for (const [x, y] of sampleSpline(parsePoints(EAVES), 24)) {
-    paintDot(sheet, x, y + 8, 8, {
-      pigment: BLUE_INK,
-      density: 0.9,
-      opacity: 1,
-      rim: 2.5,
-      jitter: 0.04,
-    });
-  }
-  paintWash(transformSheet(sheet, { y: -3 }), SNOW_CAP, {
-    pigment: BLUE_INK,
-    density: 0.5,
-    roughness: 3,
-    mottle: 1,
-  });
-  const mask = paintWash(sheet, SNOW_CAP, { ...WHITE_FILL, roughness: 3 });
-  paintStroke(sheet, EAVES, {
-    width: 56,
-    pigment: SNOW_SHADOW,
-    density: 0.18,
-    pressure: 1,
-    bleed: 6,
-    softness: 0.6,
-    roughness: 8,
-    mask,
+function paintCoping(sheet: Sheet, { left, right, height }: WallSection): void {
+  const path = `${left},${-height} ${right + 6},${-height}`;
+  paintStroke(sheet, path, { ...STONE, width: 13, density: 1.6, mottle: 0.3 });
+  paintStroke(transformSheet(sheet, { y: -10 }), path, {
+    ...WHITE_FILL,
+    width: 19,
+    pressure: [0.7, 1, 0.75, 1, 0.6],
+    roughness: 4,
   });
 }
 
-/** Paints the corner of a red garden wall, 305 units tall. The origin is the foot of the corner. */
+/**
+ * Paints a stepped red garden wall with an open moon gate (月洞门), 400 units long and 220 tall.
+ * The origin is on the ground at its left end.
+ */
 export function paintSnowyWall(sheet: Sheet): void {
-  paintFace(sheet, SIDE_FACE, 0.6);
-  paintFace(sheet, FRONT_FACE, 0.04);
-  paintCoping(sheet);
+  const gateMask = paintWash(sheet, MOON_GATE, { density: 0 });
+  for (const section of SECTIONS) {
+    paintPlaster(sheet, section, (x, y) => 1 - gateMask(x, y));
+    paintCoping(sheet, section);
+  }
+  paintStroke(sheet, MOON_GATE, { ...STONE, width: 14, density: 0.3, rim: 3 });
 }

@@ -1,10 +1,12 @@
 import { paintStroke, paintWash } from '../../engine/brush';
 import { clamp, smoothstep } from '../../engine/math';
-import { INDIGO, INK, mixPigments } from '../../engine/pigments';
+import { INDIGO, INK, mixPigments, type Pigment } from '../../engine/pigments';
 import type { Sheet } from '../../engine/sheet';
 import type { Path } from '../../engine/spline';
 import type { Mask } from '../../engine/style';
 import { createRidge } from './ridge';
+
+export type FarRidge = readonly [skyline: Path, baseY: number, density: number];
 
 const HAZE_BLUE = mixPigments(INDIGO, INK, 0.25);
 
@@ -47,5 +49,12 @@ export function paintFarRidge(
       softness: 0.4,
       mask: (maskX, maskY) => shapeMask(maskX, maskY) * mistMask(maskX, maskY),
     });
+  }
+}
+
+/** Paints `ridges` from far to near. */
+export function paintFarRidges(sheet: Sheet, ridges: readonly FarRidge[], pigment: Pigment): void {
+  for (const [skyline, baseY, density] of ridges) {
+    paintFarRidge(sheet, skyline, baseY, density, pigment);
   }
 }

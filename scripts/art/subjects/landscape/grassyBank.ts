@@ -15,7 +15,7 @@ import { transformSheet, type Sheet } from '../../engine/sheet';
 import { parsePoints } from '../../engine/spline';
 import type { Mask } from '../../engine/style';
 import { paintGrassTuft } from '../plants/grass';
-import { paintMossyStone } from './mossyStone';
+import { paintMossyRock } from './rock';
 
 const SHORELINE =
   '-60,2050 150,2066 340,2110 540,2150 640,2204 540,2262 470,2300 620,2350 740,2420 600,2490 520,2580';
@@ -94,9 +94,9 @@ export function paintGrassyBank(sheet: Sheet): void {
   });
   paintTurf(sheet, mask);
   for (const edge of EARTH_EDGES) paintEarthEdge(sheet, edge);
-  paintMossyStone(transformSheet(sheet, { x: 650, y: 2222, scale: 0.7 }));
-  paintMossyStone(transformSheet(sheet, { x: 700, y: 2462, scale: 1.4 }));
-  paintMossyStone(transformSheet(sheet, { x: 800, y: 2480, scale: 0.7 }));
+  paintMossyRock(transformSheet(sheet, { x: 650, y: 2222, scale: 0.7 }));
+  paintMossyRock(transformSheet(sheet, { x: 700, y: 2462, scale: 1.4 }));
+  paintMossyRock(transformSheet(sheet, { x: 800, y: 2480, scale: 0.7 }));
   for (const [index, [x, y]] of parsePoints(TUFT_ROOTS).entries()) {
     paintGrassTuft(transformSheet(sheet, { x, y }), random(40, 76), 6, 0.6);
     const flower = transformSheet(sheet, {

@@ -1,6 +1,14 @@
 import { paintDot, paintStroke, paintWash } from '../../engine/brush';
 import { smoothstep } from '../../engine/math';
-import { INDIGO, INK, mixPigments } from '../../engine/pigments';
+import {
+  BLUE_INK,
+  INDIGO,
+  INK,
+  OCHRE,
+  SAP_GREEN,
+  mixPigments,
+  type Pigment,
+} from '../../engine/pigments';
 import type { Sheet } from '../../engine/sheet';
 import { parsePoints, type Point } from '../../engine/spline';
 import type { Mask } from '../../engine/style';
@@ -11,7 +19,7 @@ const TOP_FACE = '-70,-26 -10,-42 70,-34';
 const SNOW_COVER = '-90,-10 -60,-74 60,-74 90,-10 48,-6 30,-14 12,-9 -6,-20 -24,-8 -44,-11';
 const ROCK_BLUE = mixPigments(INDIGO, INK, 0.3);
 
-function paintRock(sheet: Sheet): Mask {
+function paintRock(sheet: Sheet, pigment: Pigment, density: number): Mask {
   const { random } = sheet;
   const lean = random(-0.6, 0.6);
   const outline = parsePoints(OUTLINE).map(([x, y]): Point => [
@@ -21,8 +29,8 @@ function paintRock(sheet: Sheet): Mask {
   const [, baseY] = sheet.transformPoint([0, 0]);
   const baseMask: Mask = (_, y) => smoothstep(12, -4, (y - baseY) / sheet.scale);
   const shapeMask = paintWash(sheet, outline, {
-    pigment: ROCK_BLUE,
-    density: 1.6,
+    pigment,
+    density,
     opacity: 1,
     mottle: 0.8,
     roughness: 4,
@@ -58,7 +66,7 @@ function paintRock(sheet: Sheet): Mask {
 
 /** Paints a rock with a pale top, 135 units wide, that stands on the origin. */
 export function paintMoonlitRock(sheet: Sheet): void {
-  const mask = paintRock(sheet);
+  const mask = paintRock(sheet, ROCK_BLUE, 1.6);
   paintStroke(sheet, TOP_FACE, {
     width: 34,
     pigment: INDIGO,
@@ -74,7 +82,22 @@ export function paintMoonlitRock(sheet: Sheet): void {
 
 /** Paints a snow-capped rock, 135 units wide, that stands on the origin. */
 export function paintSnowyRock(sheet: Sheet): void {
-  const mask = paintRock(sheet);
+  const mask = paintRock(sheet, ROCK_BLUE, 1.6);
   paintWash(sheet, SNOW_COVER, { ...WHITE_FILL, roughness: 6, mask });
   paintDot(sheet, 30, -18, 26, { pigment: INDIGO, density: 0.14, bleed: 6, softness: 0.7, mask });
+}
+
+/** Paints a sunlit rock with moss on its top, 135 units wide, that stands on the origin. */
+export function paintMossyRock(sheet: Sheet): void {
+  const mask = paintRock(sheet, mixPigments(BLUE_INK, OCHRE, 0.5), 0.2);
+  paintStroke(sheet, TOP_FACE, {
+    width: 40,
+    pigment: SAP_GREEN,
+    density: 0.6,
+    opacity: 0.6,
+    pressure: 1,
+    bleed: 7,
+    softness: 0.7,
+    mask,
+  });
 }

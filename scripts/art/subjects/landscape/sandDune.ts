@@ -1,9 +1,10 @@
 import { LEAF_PRESSURE, paintStroke, paintWash } from '../../engine/brush';
-import { smoothstep } from '../../engine/math';
-import { OCHRE, mixPigments, type Pigment } from '../../engine/pigments';
-import type { Sheet } from '../../engine/sheet';
+import { lerp, smoothstep } from '../../engine/math';
+import { sampleFractal } from '../../engine/noise';
+import { INK, OCHRE, mixPigments, type Pigment } from '../../engine/pigments';
+import { transformSheet, type Sheet } from '../../engine/sheet';
 import { parsePoints, sampleSpline, type Point } from '../../engine/spline';
-import type { Mask } from '../../engine/style';
+import type { MarkOptions, Mask } from '../../engine/style';
 
 /** Coordinates are sheet pixels. */
 export interface SandDune {
@@ -16,69 +17,110 @@ export interface SandDune {
 
 const SHADOW_WIDTH = 520;
 
-function paintWindRipples(
+function traceRoughEdge(path: string): Point[] {
+  return sampleSpline(parsePoints(path), 8).map(([x, y]) => [
+    x + 7 * sampleFractal(y / 40, x / 90, 3),
+    y + 8 * sampleFractal(x / 70, y / 90, 3),
+  ]);
+}
+
+/** Paints broad, dry side-brush strokes (侧锋) that run parallel to `crest` down the slope. */
+function paintSlopeTexture(
   sheet: Sheet,
-  spine: readonly Point[],
-  pigment: Pigment,
+  crest: readonly Point[],
+  shadowPigment: Pigment,
   mask: Mask,
 ): void {
   const { random } = sheet;
-  for (const [x, y] of spine.filter((_, index) => index % 5 === 4)) {
-    const length = random(120, 320);
-    const ripple = `${x - 14},${y} ${x - length * 0.35},${y + random(2, 10)} ${x - length * 0.7},${y + length * 0.11} ${x - length},${y + length * 0.13}`;
-    paintStroke(sheet, ripple, {
-      width: random(3, 9),
-      pigment,
-      density: random(0.1, 0.26),
+  for (let index = 0; index < crest.length - 16; index += 13) {
+    const slope = transformSheet(sheet, { x: random(-40, 40), y: random(16, 130) });
+    paintStroke(slope, crest.slice(index, index + Math.round(random(26, 50))), {
+      width: random(34, 84),
+      pigment: mixPigments(OCHRE, shadowPigment, random(0.05, 0.7)),
+      density: random(0.1, 0.2),
+      side: -0.8,
       pressure: LEAF_PRESSURE,
-      dryness: [0.3, 0.55],
+      dryness: [0.25, 0.45, 0.65],
+      streak: 0.6,
+      roughness: 2,
+      bleed: 4,
+      softness: 0.3,
       mask,
     });
   }
 }
 
-export function paintSandDune(sheet: Sheet, dune: SandDune, shadowPigment: Pigment): void {
-  const crest = sampleSpline(parsePoints(dune.crest), 8);
-  const spine = sampleSpline(parsePoints(dune.spine), 8);
+function paintLeeShadow(sheet: Sheet, spine: readonly Point[], style: MarkOptions): void {
+  const { random } = sheet;
   const [summitX, summitY] = spine[0];
   const [, footY] = spine[spine.length - 1];
+  const endX = summitX + SHADOW_WIDTH;
+  paintWash(sheet, [[summitX, summitY - 20], ...spine, [endX, footY], [endX, summitY - 20]], {
+    ...style,
+    isPolygon: true,
+    mottle: 0.8,
+    bleed: 8,
+    softness: 0.5,
+    roughness: 8,
+    load: (x, y) => 0.6 * smoothstep(footY, summitY, y) * smoothstep(endX, summitX, x),
+  });
+  for (const [x, y] of spine.filter((_, index) => index % 4 === 1)) {
+    const length = random(150, 360);
+    const startLoad = lerp(0.15, 0.6, smoothstep(footY, summitY, y));
+    paintStroke(
+      sheet,
+      `${x},${y} ${x + length * 0.45},${y + length * 0.09} ${x + length},${y + length * 0.26}`,
+      {
+        ...style,
+        width: random(30, 56),
+        pressure: [0.7, 1, 0.7, 0.2],
+        load: [startLoad, 0.2],
+        side: -0.6,
+        dryness: [0.15, 0.45, 0.7],
+        streak: 0.6,
+        isFlat: true,
+        roughness: 2,
+        bleed: 3,
+      },
+    );
+  }
+}
+
+function paintBrokenCrest(sheet: Sheet, crest: readonly Point[], pigment: Pigment): void {
+  const { random } = sheet;
+  for (let index = 0; index < crest.length - 8; index += 24) {
+    paintStroke(sheet, crest.slice(index, index + Math.round(random(14, 30))), {
+      width: random(6, 13),
+      pigment: mixPigments(pigment, INK, 0.5),
+      density: random(0.35, 0.8),
+      pressure: [0.1, 1, 0.35, 0.8, 0.1],
+      side: -0.6,
+      dryness: [0.3, 0.4, 0.6],
+      roughness: 2,
+    });
+  }
+}
+
+/** Paints a dune that hides everything between its crest and the bottom of the sheet. */
+export function paintSandDune(sheet: Sheet, dune: SandDune, shadowPigment: Pigment): void {
+  const crest = traceRoughEdge(dune.crest);
+  const spine = traceRoughEdge(dune.spine);
   const outline: Point[] = [
     ...crest,
     [crest[crest.length - 1][0], sheet.height + 20],
     [crest[0][0], sheet.height + 20],
   ];
+  const [, summitY] = spine[0];
   const mask = paintWash(sheet, outline, {
     isPolygon: true,
     pigment: mixPigments(OCHRE, shadowPigment, 0.22),
-    density: 0.2,
-    mottle: 0.5,
+    density: 0.14,
+    mottle: 0.7,
     opacity: 1,
     halo: 0,
     load: (_, y) => 0.15 + smoothstep(summitY, summitY + 300, y),
   });
-  const shadowEndX = summitX + SHADOW_WIDTH;
-  paintWash(
-    sheet,
-    [[summitX, summitY - 20], ...spine, [shadowEndX, footY], [shadowEndX, summitY - 20]],
-    {
-      isPolygon: true,
-      pigment: shadowPigment,
-      density: dune.shadowDensity,
-      mottle: 0.5,
-      granulation: 0.2,
-      bleed: 5,
-      softness: 0.3,
-      roughness: 3,
-      mask,
-      load: (x, y) => smoothstep(footY, summitY, y) * smoothstep(shadowEndX, summitX, x),
-    },
-  );
-  paintWindRipples(sheet, spine, shadowPigment, mask);
-  paintStroke(sheet, dune.crest, {
-    width: 10,
-    pigment: shadowPigment,
-    density: 0.3,
-    pressure: [0.2, 1, 0, 1, 0],
-    dryness: [0.4, 0.6, 0.4],
-  });
+  paintSlopeTexture(sheet, crest, shadowPigment, mask);
+  paintLeeShadow(sheet, spine, { pigment: shadowPigment, density: dune.shadowDensity, mask });
+  paintBrokenCrest(sheet, crest, shadowPigment);
 }

@@ -17,7 +17,9 @@ const CALLIGRAPHY = {
   width: 13,
   density: 2.2,
   pressure: [1.15, 0.7, 1, 0.5],
-  streak: 0.4,
+  load: [1.2, 0.9, 0.7],
+  dryness: [0, 0.1, 0.32],
+  streak: 0.5,
   roughness: 0.5,
 } satisfies StrokeOptions;
 
@@ -29,8 +31,8 @@ export function paintGlyph(sheet: Sheet, glyph: Glyph, options: MarkOptions = {}
 }
 
 /** Paints a question mark, 100 tall, around the origin. */
-export function paintQuestionMark(sheet: Sheet, options: MarkOptions): void {
+export function paintQuestionMark(sheet: Sheet, options: MarkOptions = {}): void {
   const style = { ...CALLIGRAPHY, width: 17, pressure: [0.9, 0.6, 1.15, 0.8, 0.4], ...options };
   paintStroke(sheet, '-23,-24 -14,-41 8,-44 24,-28 16,-8 2,4 0,18', style);
-  paintDot(sheet, 0, 42, 9, { ...style, jitter: 0.06 });
+  paintDot(sheet, 0, 42, 9, { ...style, load: 1, jitter: 0.06 });
 }

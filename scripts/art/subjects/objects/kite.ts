@@ -1,28 +1,20 @@
 import { LEAF_PRESSURE, paintDot, paintStroke, paintWash } from '../../engine/brush';
-import {
-  GAMBOGE,
-  INDIGO,
-  INK,
-  MALACHITE,
-  OCHRE,
-  ORANGE,
-  ROUGE,
-  VERMILION,
-  mixPigments,
-} from '../../engine/pigments';
+import { GAMBOGE, MALACHITE, OCHRE, VERMILION, WHITE, createPigment } from '../../engine/pigments';
 import { transformSheet, type Sheet } from '../../engine/sheet';
 import { parsePoints, sampleSpline, type Path } from '../../engine/spline';
 import { paintEye } from '../../techniques/facialFeatures';
 import { CONTOUR, WHITE_FILL } from '../../techniques/markStyles';
+import { paintOutlinedShape } from '../../techniques/outlinedShape';
 
 const LEADING_EDGE = '40,-150 160,-112 272,-52';
 const TRAILING_EDGE = '272,-52 156,36 30,124';
 const WING = `${LEADING_EDGE} ${TRAILING_EDGE}`;
 const TAIL = '0,70 44,80 44,80 70,150 78,228 78,228 34,190 0,150 0,150';
 const BODY =
-  '0,-196 -50,-180 -76,-130 -66,-70 -62,0 -48,70 0,108 48,70 62,0 66,-70 76,-130 50,-180';
-const HOOD =
-  '0,-122 0,-122 -20,-152 -50,-150 -68,-112 -90,-110 -70,-200 0,-214 70,-200 90,-110 68,-112 50,-150 20,-152';
+  '0,-204 -42,-188 -60,-146 -48,-90 -58,-14 -44,66 0,112 44,66 58,-14 48,-90 60,-146 42,-188';
+const HEAD = '0,-230 -80,-190 -70,-84 -30,-72 0,-50 0,-50 30,-72 70,-84 80,-190';
+const THROAT = '70,-160 34,-134 -10,-116 -30,-74 0,-50 0,-50 30,-72 70,-84';
+const BEAK = ['46,-180 102,-174', '102,-174 56,-146', '56,-146 46,-180'];
 const RIBBONS = ['-76,222 -74,270 -34,310 -10,350 44,368', '76,222 96,264 150,282 196,320 256,322'];
 
 const BOWS = [
@@ -33,8 +25,8 @@ const BOWS = [
 ];
 
 const SWALLOW_BLUE = {
-  pigment: mixPigments(INDIGO, INK, 0.3),
-  density: 1.5,
+  pigment: createPigment(52, 112, 176),
+  density: 1.1,
   opacity: 1,
   mottle: 0.55,
   streak: 0.5,
@@ -101,30 +93,33 @@ function paintRibbons(sheet: Sheet): void {
 }
 
 function paintBody(sheet: Sheet): void {
-  const mask = paintWash(sheet, BODY, WHITE_FILL);
-  paintWash(sheet, HOOD, { ...SWALLOW_BLUE, mask });
-  [GAMBOGE, MALACHITE, VERMILION].forEach((pigment, index) => {
+  const mask = paintWash(sheet, BODY, { pigment: GAMBOGE, density: 0.45, opacity: 1, mottle: 0.7 });
+  paintWash(sheet, HEAD, { ...SWALLOW_BLUE, density: 0.85, mask });
+  paintWash(sheet, THROAT, { pigment: VERMILION, density: 0.9, opacity: 1, mottle: 0.6, mask });
+  [WHITE, MALACHITE, VERMILION].forEach((pigment, index) => {
     const band = transformSheet(sheet, { y: 36 + index * 23 });
     paintStroke(band, '-64,-8 0,12 64,-8', { width: 23, pigment, pressure: 1, opacity: 1, mask });
   });
-  const collar = { width: 17, pigment: VERMILION, pressure: 1, mask };
-  paintStroke(sheet, '-70,-66 -36,-44 0,-38 36,-44 70,-66', collar);
-  paintDot(sheet, 0, 0, 17, { ...DECORATION, pigment: GAMBOGE });
+  const collar = { width: 15, pigment: MALACHITE, opacity: 1, pressure: 1, mask };
+  paintStroke(sheet, '-66,-76 -32,-64 0,-42 0,-42 32,-64 66,-76', collar);
+  paintDot(sheet, 0, 0, 17, { ...DECORATION, pigment: WHITE });
   paintDot(sheet, 0, 0, 7, { ...DECORATION, pigment: VERMILION });
   paintStroke(sheet, `${BODY} 0,-196`, OUTLINE);
 }
 
+/** Paints the face in profile, looking to the right. */
 function paintFace(sheet: Sheet): void {
-  for (const sign of [-1, 1]) {
-    paintDot(sheet, sign * 46, -88, 13, { pigment: ROUGE, density: 0.45, bleed: 5, softness: 1 });
-    paintEye(sheet, sign * 33, -118, 12);
-  }
-  const beak = '0,-110 14,-98 0,-78 -14,-98';
-  paintWash(sheet, beak, { ...DECORATION, pigment: ORANGE, density: 1.3, isPolygon: true });
+  paintDot(sheet, 12, -160, 21, { ...WHITE_FILL, jitter: 0.02, roughness: 0.4 });
+  paintEye(sheet, 15, -161, 14);
+  paintOutlinedShape(sheet, {
+    edges: BEAK,
+    fill: { pigment: GAMBOGE, isPolygon: true },
+    contour: { ...OUTLINE, width: 5, dryness: 0, roughness: 0.4 },
+  });
 }
 
 /**
- * Paints a swallow kite (沙燕) within x -285..285 and y -200..230; its ribbons trail to y 375.
+ * Paints a swallow kite (沙燕) within x -285..285 and y -210..230; its ribbons trail to y 375.
  * The string attaches at the origin.
  */
 export function paintKite(sheet: Sheet): void {

@@ -1,5 +1,5 @@
 import { LEAF_PRESSURE, paintDot, paintStroke, paintWash } from '../../engine/brush';
-import { INK, OCHRE, ROUGE, VERMILION, mixPigments } from '../../engine/pigments';
+import { INK, OCHRE, ROUGE, SKIN_TONE, VERMILION, mixPigments } from '../../engine/pigments';
 import { transformSheet, type Sheet } from '../../engine/sheet';
 import { parsePoints } from '../../engine/spline';
 import type { DotOptions, MarkOptions, StrokeOptions } from '../../engine/style';
@@ -13,7 +13,7 @@ const CROWN = '-48,20 -57,-14 -43,-48 0,-62 39,-50 54,-18 54,-18';
 const FRINGE = '38,-23 30,-34 30,-34 22,-22 0,-22 -8,-33 -8,-33 -19,-16 -33,-8 -38,8';
 
 const SKIN: DotOptions = {
-  pigment: mixPigments(OCHRE, VERMILION, 0.25),
+  pigment: SKIN_TONE,
   density: 0.17,
   opacity: 1,
   jitter: 0.03,

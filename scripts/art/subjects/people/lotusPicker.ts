@@ -46,7 +46,7 @@ function paintPoleAndGrip(sheet: Sheet): void {
   paintChildFist(transformSheet(sheet, { x: 125, y: -92, rotation: 1.4 }));
 }
 
-/** Paints, in the coordinates of the skiff, a boy with a pole and the white bloom he has picked. */
+/** Paints a boy with a pole and a picked white bloom. The origin is the waterline of his boat. */
 export function paintLotusPicker(sheet: Sheet): void {
   paintPickedBloom(sheet);
   const boy = transformSheet(sheet, { x: 6, y: 14, rotation: -0.16 });

@@ -1,15 +1,16 @@
 import { paintDot, paintStroke, paintWash } from '../../engine/brush';
-import { OCHRE, ROUGE, VERMILION, mixPigments } from '../../engine/pigments';
+import { ROUGE, SKIN_TONE, VERMILION } from '../../engine/pigments';
 import type { Sheet } from '../../engine/sheet';
 import { paintOutlinedShape } from '../../techniques/outlinedShape';
 
-type ScholarExpression = 'attentive' | 'pensive';
+type PoetExpression = 'attentive' | 'pensive';
 
 export const SKIN = {
-  pigment: mixPigments(OCHRE, VERMILION, 0.2),
+  pigment: SKIN_TONE,
   density: 0.2,
   opacity: 1,
   roughness: 0,
+  rim: 1.4,
 };
 export const FINE_LINE = { width: 2.6, density: 1.8, roughness: 0, halo: 0, bleed: 1, dryness: 0 };
 export const BLACK_SILK = { density: 2.4, opacity: 1, roughness: 0.5 };
@@ -25,7 +26,7 @@ const MOUSTACHES = {
 const MOUTHS = { attentive: '-18,21 -14,23 -8,21', pensive: '-17,21.5 -14,22 -9,21.5' };
 const BEARD = '-12,30 -13,37 -11,46';
 
-function paintFeatures(sheet: Sheet, expression: ScholarExpression): void {
+function paintFeatures(sheet: Sheet, expression: PoetExpression): void {
   paintDot(sheet, 5, 12, 7, { pigment: ROUGE, density: 0.32, bleed: 3, softness: 1 });
   for (const x of [-21, -4]) {
     if (expression === 'attentive') {
@@ -50,8 +51,8 @@ function paintFeatures(sheet: Sheet, expression: ScholarExpression): void {
   paintStroke(sheet, BEARD, { ...BLACK_SILK, width: 8, pressure: [1, 0.8, 0.05] });
 }
 
-/** Paints a head of radius 30 in a scholar's cap, turned to the left, around the origin. */
-export function paintScholarHead(sheet: Sheet, expression: ScholarExpression): void {
+/** Paints a head of radius 30 in a Tang cap, turned to the left, around the origin. */
+export function paintPoetHead(sheet: Sheet, expression: PoetExpression): void {
   for (const ribbon of CAP_RIBBONS) {
     paintStroke(sheet, ribbon, { ...BLACK_SILK, width: 8, pressure: [0.4, 0.7, 1, 0.2] });
   }

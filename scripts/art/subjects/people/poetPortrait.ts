@@ -2,9 +2,10 @@ import { paintDot, paintStroke, paintWash } from '../../engine/brush';
 import {
   BLUE_INK,
   INDIGO,
+  INK,
   OCHRE,
-  ORANGE,
   ROUGE,
+  SKIN_TONE,
   VERMILION,
   mixPigments,
 } from '../../engine/pigments';
@@ -14,25 +15,41 @@ import { CONTOUR, WHITE_FILL } from '../../techniques/markStyles';
 import { paintOutlinedShape } from '../../techniques/outlinedShape';
 import { paintWritingBrush } from '../objects/writingBrush';
 
-const CONTOUR_LINE = { width: 5, dryness: [0, 0.2, 0.3], roughness: 0.5, bleed: 1 };
-const SKIN = { pigment: mixPigments(OCHRE, ORANGE, 0.5), density: 0.17, roughness: 0.3 };
-const HAIR = { pigment: BLUE_INK, density: 2.1, opacity: 1, roughness: 0.5, streak: 0.5 };
+const CONTOUR_LINE = {
+  width: 4.4,
+  density: 1.1,
+  dryness: [0.1, 0.38, 0.5],
+  roughness: 0.5,
+  bleed: 1,
+};
+const SKIN = { pigment: SKIN_TONE, density: 0.17, roughness: 0.3 };
+const HAIR = {
+  pigment: BLUE_INK,
+  density: 1.5,
+  mottle: 0.8,
+  bleed: 2,
+  opacity: 1,
+  roughness: 0.5,
+  streak: 0.5,
+};
 const FEATURE = { width: 4, density: 2.2, pressure: [0.4, 1, 0.4], roughness: 0 };
 
 function paintRobe(sheet: Sheet, mask: Mask): void {
   paintOutlinedShape(sheet, {
     edges: ['-104,150 -88,80 -62,50 -26,36', '26,36 62,50 88,80 104,150'],
-    fill: { pigment: INDIGO, density: 0.62, mottle: 0.7, mask },
+    fill: { pigment: INDIGO, density: 0.26, mottle: 0.9, mask },
     contour: { ...CONTOUR_LINE, width: 6, mask },
   });
   const collar = { ...WHITE_FILL, width: 13, pressure: 1, roughness: 0.5, mask };
   for (const path of ['-32,40 -18,72 2,94', '32,40 14,82 -30,132'])
     paintStroke(sheet, path, collar);
-  for (const fold of ['-70,60 -80,100 -84,140', '34,84 26,112 24,142']) {
+  for (const fold of ['-56,54 -76,92 -84,140', '-36,76 -42,106 -44,140', '48,52 36,96 24,142']) {
     paintStroke(sheet, fold, {
       width: 22,
       pigment: INDIGO,
-      density: 0.35,
+      density: 0.45,
+      side: 0.7,
+      streak: 0.6,
       dryness: [0.2, 0.55],
       mask,
     });
@@ -51,34 +68,54 @@ function paintFace(sheet: Sheet): void {
   }
   const jaw = '-44,-54 -51,-14 -42,22 0,44 42,22 51,-14 44,-54';
   paintOutlinedShape(sheet, { edges: [jaw], fill: SKIN, contour: CONTOUR_LINE });
-  paintWash(sheet, '-11,15 -11,15 11,15 11,15 0,26', { pigment: VERMILION, roughness: 0 });
+  paintStroke(sheet, '-11,21 -5,26 5,26 11,21', {
+    ...FEATURE,
+    width: 3.4,
+    pigment: mixPigments(VERMILION, INK, 0.2),
+    density: 1.2,
+  });
   for (const half of halves) {
     paintDot(half, 33, 3, 9, { pigment: ROUGE, density: 0.42, bleed: 4, softness: 1 });
     paintStroke(half, '12,-12 17,-19 26,-19 32,-11', { ...FEATURE, width: 4.6 });
     paintStroke(half, '11,-32 23,-35 37,-28', FEATURE);
-    paintStroke(half, '2,10 14,12 27,22', { ...FEATURE, width: 6, pressure: [0.6, 1, 0.1] });
+    paintStroke(half, '3,12 13,13 21,19 24,32', {
+      ...FEATURE,
+      width: 4.2,
+      density: 1.6,
+      pressure: [0.6, 1, 0.1],
+    });
   }
   paintStroke(sheet, '-5,1 0,4 5,1', { ...FEATURE, width: 3, pigment: OCHRE });
 }
 
 function paintBeard(sheet: Sheet): void {
-  for (const path of ['-9,38 -8,58 1,80', '9,38 8,58 1,80', '0,38 0,62 5,90']) {
-    paintStroke(sheet, path, { ...HAIR, width: 13, pressure: [0.8, 1, 0.1], dryness: [0, 0.4] });
+  for (const path of ['-7,42 -7,58 -1,78', '7,42 7,58 4,78', '0,40 0,62 5,88']) {
+    paintStroke(sheet, path, {
+      ...HAIR,
+      width: 10,
+      opacity: 0.5,
+      pressure: [0.7, 1, 0.1],
+      dryness: [0.1, 0.55],
+    });
   }
 }
 
 /** Paints a Tang futou (幞头): a soft cap with a raised crown and two hanging ribbons. */
 function paintHat(sheet: Sheet): void {
-  for (const path of ['-44,-60 -66,-58 -86,-48', '44,-60 66,-58 86,-48']) {
+  for (const path of ['-44,-60 -70,-54 -92,-30', '44,-60 68,-60 92,-72']) {
     paintStroke(sheet, path, {
       ...HAIR,
       width: 20,
-      pressure: [0.3, 0.5, 0.9, 1],
+      pressure: [0.3, 0.6, 1, 0.5],
+      load: [1.2, 0.6],
+      dryness: [0, 0.45],
+      side: 0.5,
     });
   }
   paintWash(sheet, '-27,-78 -29,-106 -14,-120 0,-117 14,-120 29,-106 27,-78', {
     ...HAIR,
-    density: 1.5,
+    density: 1,
+    rim: 1.2,
   });
   paintWash(
     sheet,
@@ -92,7 +129,7 @@ function paintHat(sheet: Sheet): void {
 function paintWritingArm(sheet: Sheet, mask: Mask): void {
   paintOutlinedShape(sheet, {
     edges: ['44,140 52,96 72,62', '72,62 90,64 106,76', '106,76 108,110 96,150'],
-    fill: { pigment: INDIGO, density: 0.42, mottle: 0.7, mask },
+    fill: { pigment: INDIGO, density: 0.3, mottle: 0.9, mask },
     contour: { ...CONTOUR_LINE, mask },
   });
   paintWritingBrush(transformSheet(sheet, { x: 122, y: -54, scale: 0.78, rotation: 3.45 }));

@@ -1,5 +1,5 @@
 import { paintDot, paintStroke, paintWash } from '../../engine/brush';
-import { OCHRE, ORANGE, ROUGE, mixPigments, type Pigment } from '../../engine/pigments';
+import { ROUGE, SKIN_TONE, type Pigment } from '../../engine/pigments';
 import type { Sheet } from '../../engine/sheet';
 import type { MarkOptions, StrokeOptions } from '../../engine/style';
 
@@ -19,7 +19,7 @@ export const FIGURE_LINE: StrokeOptions = {
 };
 
 const SKIN: MarkOptions = {
-  pigment: mixPigments(OCHRE, ORANGE, 0.5),
+  pigment: SKIN_TONE,
   density: 0.26,
   opacity: 1,
   roughness: 0,

@@ -4,8 +4,8 @@ import {
   INDIGO,
   INK,
   OCHRE,
-  ORANGE,
   ROUGE,
+  SKIN_TONE,
   VERMILION,
   mixPigments,
 } from '../../engine/pigments';
@@ -17,7 +17,7 @@ import { paintShadedShape, type ShapeStyle } from '../../techniques/outlinedShap
 type Expression = 'curious' | 'laughing' | 'gentle' | 'weary';
 
 export const SKIN: ShapeStyle = {
-  pigment: mixPigments(OCHRE, ORANGE, 0.6),
+  pigment: SKIN_TONE,
   density: 0.14,
   contourWidth: 3,
 };

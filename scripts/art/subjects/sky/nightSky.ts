@@ -1,23 +1,28 @@
-import { LEAF_PRESSURE, paintDot, paintStroke, paintWash } from '../../engine/brush';
+import { paintDot, paintStroke, paintWash } from '../../engine/brush';
 import { smoothstep } from '../../engine/math';
 import { sampleFractal } from '../../engine/noise';
 import { GAMBOGE, type Pigment } from '../../engine/pigments';
 import { transformSheet, type Sheet } from '../../engine/sheet';
-import { parsePoints, type Path, type Point } from '../../engine/spline';
+import {
+  parsePoints,
+  sampleProfile,
+  type Path,
+  type Point,
+  type Profile,
+} from '../../engine/spline';
 
-interface NightSky {
+interface DeepWash {
   pigment: Pigment;
-  /** Density behind the verse, limited by the verse contrast. */
-  paleDensity: number;
-  deepPigment: Pigment;
-  /** Added density, which rises from zero at `deepStartY` to this value near `deepEndY`. */
-  deepDensity: number;
-  deepStartY: number;
-  deepEndY: number;
+  /** Reached about `transitionHeight` px below `startY`. */
+  density: number;
+  /** The upper edge, as a profile from the left of the sheet to the right. */
+  startY: Profile;
+  transitionHeight: number;
 }
 
 const FULL_SHEET = '-20,-20 1190,-20 1190,2552 -20,2552';
 const BELOW_VERSE = '-20,1500 1190,1500 1190,2552 -20,2552';
+const EDGELESS_WASH = { isPolygon: true, rim: 0, halo: 0 };
 const STARLIGHT = { pigment: GAMBOGE, density: 0.16, opacity: 1, roughness: 0.5, rim: 0, halo: 0 };
 
 function getPaleLoad(x: number, y: number): number {
@@ -26,27 +31,31 @@ function getPaleLoad(x: number, y: number): number {
   return 0.7 + 0.24 * edgeLoad + 0.08 * cloudiness - 0.1 * smoothstep(0.1, 0.2, cloudiness);
 }
 
-function getDeepLoad(x: number, y: number, { deepStartY, deepEndY }: NightSky): number {
-  const variation = 1 + 0.6 * sampleFractal(x / 380 + 7, y / 52, 5);
-  return smoothstep(0, deepEndY - deepStartY, (y - deepStartY) * variation);
-}
-
-/** Covers a backdrop with a wash that is pale behind the verse and deep below it. */
-export function paintNightSky(sheet: Sheet, sky: NightSky): void {
-  const wash = { isPolygon: true, rim: 0, halo: 0 };
+/** Covers a backdrop with a cloudy wash. A `density` of up to about 0.28 keeps verse legible. */
+export function paintPaleSky(sheet: Sheet, pigment: Pigment, density: number): void {
   paintWash(sheet, FULL_SHEET, {
-    ...wash,
-    pigment: sky.pigment,
-    density: sky.paleDensity,
+    ...EDGELESS_WASH,
+    pigment,
+    density,
     load: getPaleLoad,
     mottle: 0.08,
     granulation: 0.04,
   });
+}
+
+/** Darkens the sky and water below the verse of a backdrop. */
+export function paintDeepWash(
+  sheet: Sheet,
+  { startY, transitionHeight, ...color }: DeepWash,
+): void {
   paintWash(sheet, BELOW_VERSE, {
-    ...wash,
-    pigment: sky.deepPigment,
-    density: sky.deepDensity,
-    load: (x, y) => getDeepLoad(x, y, sky),
+    ...EDGELESS_WASH,
+    ...color,
+    load: (x, y) => {
+      const depth = y - sampleProfile(startY, x / sheet.width);
+      const variation = 1 + 0.6 * sampleFractal(x / 380 + 7, y / 52, 5);
+      return smoothstep(0, transitionHeight, depth * variation);
+    },
     mottle: 0.2,
     granulation: 0.05,
   });
@@ -75,18 +84,4 @@ export function paintScatteredStars(sheet: Sheet, count: number): void {
     random(160, 1660),
   ]);
   paintStars(sheet, positions);
-}
-
-/** Lifts a band of mist out of the wash along `path`. */
-export function paintNightMist(sheet: Sheet, path: Path, width: number, pigment: Pigment): void {
-  paintStroke(sheet, path, {
-    width,
-    pigment,
-    density: 0.09,
-    opacity: 0.75,
-    pressure: LEAF_PRESSURE,
-    bleed: width * 0.25,
-    softness: 1,
-    roughness: 12,
-  });
 }

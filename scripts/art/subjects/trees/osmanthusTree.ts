@@ -12,12 +12,6 @@ const BRANCHES: readonly Branch[] = [
 ];
 const SPRAY_CENTERS =
   '-50,-370 14,-392 84,-380 136,-338 -66,-300 -4,-326 62,-316 176,-282 116,-268 -44,-236 142,-226';
-const BOUGH: readonly Branch[] = [
-  ['0,0 90,30 170,34 270,80 340,84', 20],
-  ['170,34 260,10 390,16', 9],
-  ['-10,60 36,140 30,250', 10],
-];
-const BOUGH_SPRAY_CENTERS = '40,6 130,96 170,40 280,6 390,18 320,92 50,116 22,200 16,290';
 
 function paintFloret(sheet: Sheet): void {
   const petal = {
@@ -62,12 +56,9 @@ function paintLeaves(sheet: Sheet): void {
   }
 }
 
-function paintFloweringBranches(
-  sheet: Sheet,
-  branches: readonly Branch[],
-  sprayCenters: Path,
-): void {
-  const sprays = parsePoints(sprayCenters).map(([x, y]) => transformSheet(sheet, { x, y }));
+/** Paints a flowering osmanthus, 430 units tall, that leans right. The origin is on the ground. */
+export function paintOsmanthusTree(sheet: Sheet): void {
+  const sprays = parsePoints(SPRAY_CENTERS).map(([x, y]) => transformSheet(sheet, { x, y }));
   for (const spray of sprays) {
     paintDot(spray, 0, 6, 50, {
       aspect: 0.7,
@@ -79,20 +70,10 @@ function paintFloweringBranches(
       mottle: 0.7,
     });
   }
-  paintBranches(sheet, branches, { density: 2, opacity: 0.8, isFlat: true, dryness: 0.25 });
+  paintBranches(sheet, BRANCHES, { density: 2, opacity: 0.8, isFlat: true, dryness: 0.25 });
   sprays.forEach(paintLeaves);
   for (const spray of sprays) {
     const cluster = transformSheet(spray, { rotation: sheet.random(0, 6) });
     paintOsmanthusFlorets(cluster, '0,0 12,-6 -11,-7 3,12 16,8 -13,9 32,22 -30,-20');
   }
-}
-
-/** Paints a flowering osmanthus, 430 units tall, that leans right. The origin is on the ground. */
-export function paintOsmanthusTree(sheet: Sheet): void {
-  paintFloweringBranches(sheet, BRANCHES, SPRAY_CENTERS);
-}
-
-/** Paints a flowering bough that reaches 390 units right of the origin and hangs 350 below it. */
-export function paintOsmanthusBough(sheet: Sheet): void {
-  paintFloweringBranches(sheet, BOUGH, BOUGH_SPRAY_CENTERS);
 }

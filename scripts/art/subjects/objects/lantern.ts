@@ -2,16 +2,20 @@ import { paintDot, paintStroke } from '../../engine/brush';
 import { GAMBOGE, ORANGE, VERMILION } from '../../engine/pigments';
 import type { Sheet } from '../../engine/sheet';
 
-/** Paints a lit paper lantern of radius 34 around the origin. It hangs from (0, -56). */
-export function paintBoatLantern(sheet: Sheet): void {
+/** Paints the light of a lantern around the origin. `strength` is 1 at night and less by day. */
+export function paintLanternGlow(sheet: Sheet, strength: number): void {
   paintDot(sheet, 0, 0, 74, {
     pigment: ORANGE,
-    density: 0.36,
-    opacity: 0.9,
+    density: 0.36 * strength,
+    opacity: 0.9 * strength,
     jitter: 0.02,
     bleed: 26,
     softness: 1,
   });
+}
+
+/** Paints a red paper lantern of radius 34 around the origin. It hangs from (0, -56). */
+export function paintLantern(sheet: Sheet): void {
   const mask = paintDot(sheet, 0, 0, 34, {
     aspect: 0.95,
     pigment: VERMILION,

@@ -56,7 +56,7 @@ export class PreviewDriver {
     const tile = this.page.getByRole('button', {
       name: new RegExp(`^${getUniqueTitle(getPoem(poemId))},`),
     });
-    while ((await tile.count()) === 0) await this.scrollBy(500);
+    while ((await tile.count()) === 0) await this.scrollBy(300);
     await tile.scrollIntoViewIfNeeded();
     return tile;
   }

@@ -46,6 +46,7 @@ const CLOUD_BANKS: readonly CloudBank[] = [
   { centerline: '1240,1570 1040,1640 890,1710 770,1756 660,1772', radius: [150, 130, 80, 34, 8] },
   { centerline: '-70,1590 90,1660 190,1730 300,1766', radius: [160, 130, 56, 8] },
 ];
+/** x, y and scale. */
 const ROCKS = [
   [296, 2180, 0.6],
   [226, 2232, 1],
@@ -55,6 +56,7 @@ const ROCKS = [
   [850, 2536, 2],
   [700, 2530, 0.9],
 ];
+/** x, y and scale. */
 const REEDS = [
   [1090, 2550, 1.3],
   [0, 2400, 0.9],
@@ -69,10 +71,8 @@ function paintSky(sheet: Sheet): void {
     transitionHeight: 70,
   });
   paintScatteredStars(sheet, 48);
-
   paintGradedWash(sheet, -20, 520, MIDNIGHT_BLUE, 0.04);
   paintStars(sheet, STAR_POSITIONS);
-
   for (const bank of CLOUD_BANKS) paintCloudBank(sheet, bank, SKY_BLUE);
   paintFullMoon(transformSheet(sheet, { x: 462, y: 1862, scale: 1.22 }));
   paintDistantBird(
@@ -129,7 +129,6 @@ function paintGarden(sheet: Sheet): void {
     paintShoreReeds(transformSheet(sheet, { x, y, scale }), NIGHT_GREEN, 1.6);
   }
   paintOsmanthusFlorets(sheet, '250,2010 196,2052 290,2084 226,2138 150,2160 176,2182 130,2070');
-
   paintStandingPoet(transformSheet(sheet, { x: 748, y: 2190, scale: 1.04, seed: 6 }));
 }
 

@@ -50,8 +50,8 @@ const FAR_RIDGE =
 /** They hide the upper edge of the deep wash around the moon. */
 const CLOUD_BANKS: readonly CloudBank[] = [
   { centerline: '1240,1600 1080,1660 900,1640 740,1640', radius: [140, 100, 60, 50] },
-  { centerline: '420,1650 560,1680 680,1722 830,1770', radius: [10, 76, 60, 8] },
-  { centerline: '1240,1720 1090,1736 950,1752', radius: [70, 44, 8] },
+  { centerline: '420,1650 560,1680 660,1716 750,1756', radius: [10, 76, 60, 8] },
+  { centerline: '1240,1720 1110,1732 1000,1744', radius: [70, 44, 8] },
 ];
 const TEMPLE_HILL = '-100,1760 10,1770 90,1816 230,1822 330,1868 430,1896 600,1970';
 const STAR_POSITIONS = '60,520 250,230 420,110 1116,450 900,360 1130,660 46,980 700,80 1120,1150';
@@ -68,16 +68,15 @@ function paintDistance(sheet: Sheet): void {
   paintDeepWash(sheet, {
     pigment: RIVER_TEAL,
     density: 0.85,
-    startY: [1860, 1860, 1820, 1690, 1664, 1680, 1720],
-    transitionHeight: 120,
+    startY: [1860, 1860, 1820, 1690, 1668, 1680, 1720],
+    transitionHeight: 95,
   });
   for (const band of MIST_BANDS) paintMistBand(sheet, band, 64, SKY_TEAL);
   paintGradedWash(sheet, -20, 520, RIVER_TEAL, 0.05);
   paintScatteredStars(sheet, 18);
   paintStars(sheet, STAR_POSITIONS);
-
-  paintFullMoon(transformSheet(sheet, { x: 880, y: 1796, scale: 0.6 }));
   for (const bank of CLOUD_BANKS) paintCloudBank(sheet, bank, SKY_TEAL);
+  paintFullMoon(transformSheet(sheet, { x: 880, y: 1800, scale: 0.6 }));
   paintNightHill(sheet, MIDDLE_RIDGE, 1960, 0.55, RIVER_TEAL);
   paintFarRidge(sheet, FAR_RIDGE, 1980, 1.4, RIVER_TEAL);
   paintNightHill(sheet, TEMPLE_HILL, 2060, 1.6, RIVER_TEAL);
@@ -149,7 +148,6 @@ export const artwork = defineBackdrop({
   paint: (sheet) => {
     paintDistance(transformSheet(sheet, { seed: 1 }));
     paintRiver(transformSheet(sheet, { seed: 2 }));
-
     paintMooredBoat(
       transformSheet(sheet, { x: 340, y: 2186, scale: 1.18, isMirrored: true, seed: 3 }),
     );

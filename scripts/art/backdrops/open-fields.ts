@@ -1,5 +1,5 @@
 import { defineBackdrop } from '../engine/backdrop';
-import { LEAF_PRESSURE, paintStroke, paintWash } from '../engine/brush';
+import { paintWash } from '../engine/brush';
 import {
   GAMBOGE,
   INDIGO,
@@ -22,6 +22,7 @@ import { paintShrub } from '../subjects/plants/shrub';
 import { paintHighSun } from '../subjects/sky/sun';
 import { paintShadeTree } from '../subjects/trees/shadeTree';
 import { paintGradedWash } from '../techniques/gradedWash';
+import { paintGroundShadow } from '../techniques/groundShadow';
 
 const RIPE_GOLD = mixPigments(GAMBOGE, OCHRE, 0.15);
 const SUN_GOLD = mixPigments(GAMBOGE, ORANGE, 0.2);
@@ -97,14 +98,9 @@ function paintRoad(sheet: Sheet): void {
   });
   paintTallGrass(sheet, farVerge, 56, 0.42);
   paintTallGrass(sheet, '900,2226 600,2276 240,2300', 70, 0.6);
-  paintStroke(sheet, '320,2196 560,2192 830,2176', {
+  paintGroundShadow(sheet, '320,2196 560,2192 830,2176', {
     width: 44,
     pigment: mixPigments(OCHRE, INK, 0.4),
-    density: 0.25,
-    pressure: LEAF_PRESSURE,
-    dryness: [0.1, 0.5],
-    bleed: 5,
-    softness: 0.5,
   });
 }
 

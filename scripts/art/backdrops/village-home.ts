@@ -19,6 +19,7 @@ import { DAWN_ROSE, paintVillageSunrise } from '../subjects/sky/villageSunrise';
 import type { Branch } from '../subjects/trees/bark';
 import { paintPeachTree } from '../subjects/trees/peachTree';
 import { paintGradedWash } from '../techniques/gradedWash';
+import { paintGroundShadow } from '../techniques/groundShadow';
 import { paintInHaze } from '../techniques/haze';
 
 const EARTH = mixPigments(OCHRE, INK, 0.3);
@@ -100,16 +101,7 @@ function paintLane(sheet: Sheet): void {
       softness: 0.35,
     });
   }
-  for (const shadow of SHADOWS) {
-    paintStroke(sheet, shadow, {
-      width: 26,
-      pigment: EARTH,
-      density: 0.25,
-      pressure: LEAF_PRESSURE,
-      bleed: 5,
-      softness: 0.6,
-    });
-  }
+  for (const shadow of SHADOWS) paintGroundShadow(sheet, shadow, { pigment: EARTH });
 }
 
 function paintGardens(sheet: Sheet): void {

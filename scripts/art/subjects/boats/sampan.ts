@@ -66,7 +66,12 @@ function paintLamplitOpening(sheet: Sheet): void {
 /** Paints an arched bamboo-mat cabin whose opening faces left, in the coordinates of the sampan. */
 export function paintSampanCabin(sheet: Sheet, interior: 'lamplit' | 'dark'): void {
   if (interior === 'lamplit') paintLamplitOpening(sheet);
-  else paintWash(sheet, CABIN_OPENING, { pigment: WOOD, density: 1.6, opacity: 1 });
+  else
+    paintWash(sheet, CABIN_OPENING, {
+      pigment: mixPigments(WOOD, INK, 0.6),
+      density: 1.3,
+      opacity: 1,
+    });
   const mask = paintWash(sheet, AWNING, {
     pigment: mixPigments(OCHRE, GAMBOGE, 0.25),
     density: 0.7,

@@ -1,4 +1,4 @@
-import { LEAF_PRESSURE, paintDot, paintStroke, paintWash } from '../../engine/brush';
+import { LEAF_PRESSURE, paintStroke } from '../../engine/brush';
 import {
   GAMBOGE,
   INK,
@@ -9,13 +9,8 @@ import {
   mixPigments,
 } from '../../engine/pigments';
 import { transformSheet, type Sheet } from '../../engine/sheet';
-import {
-  FIGURE_LINE,
-  paintFigureFace,
-  paintFigureHand,
-  paintGarment,
-  type Fabric,
-} from './robedFigure';
+import { paintLaughingChildHead } from './laughingChildHead';
+import { FIGURE_LINE, paintFigureHand, paintGarment, type Fabric } from './robedFigure';
 
 const ROBE = [
   '-9,-70 -18,-52 -20,-32 -25,-14',
@@ -32,8 +27,6 @@ const HERBS = [
   '-30,-70 -29,-86 -31,-98',
   '-38,-70 -50,-76 -60,-72',
 ];
-const HAIR = '-19,-82 -21,-98 -10,-110 8,-111 20,-99 20,-99 8,-100 -6,-98 -13,-91';
-const HAIR_RIBBONS = ['2,-113 -14,-111 -24,-116 -33,-114', '-12,-111 -22,-108 -29,-102'];
 const RED_CLOTH: Fabric = { pigment: VERMILION, density: 0.68, shadePigment: VERMILION };
 const WICKER: Fabric = {
   pigment: mixPigments(GAMBOGE, OCHRE, 0.6),
@@ -62,23 +55,7 @@ function paintHerbBasket(sheet: Sheet): void {
     });
 }
 
-function paintHead(sheet: Sheet): void {
-  const hair = { density: 2, jitter: 0.05, roughness: 0.4 };
-  paintDot(sheet, -6, -117, 8.5, hair);
-  for (const ribbon of HAIR_RIBBONS) {
-    paintStroke(sheet, ribbon, {
-      width: 5,
-      pigment: VERMILION,
-      opacity: 1,
-      pressure: [0.8, 1, 0.2],
-      roughness: 0.4,
-    });
-  }
-  paintFigureFace(transformSheet(sheet, { y: -88, scale: 1.12 }));
-  paintWash(sheet, HAIR, hair);
-}
-
-/** Paints a boy with a herb basket, 125 units tall, who stands on the origin and points right. */
+/** Paints a boy with a herb basket, 135 units tall, who stands on the origin and points right. */
 export function paintHermitPupil(sheet: Sheet): void {
   for (const x of [-10, 8]) {
     paintStroke(sheet, `${x},-16 ${x},-4 ${x + 7},-2`, {
@@ -100,5 +77,5 @@ export function paintHermitPupil(sheet: Sheet): void {
     pressure: 1,
   });
   paintGarment(sheet, LOWERED_SLEEVE, RED_CLOTH);
-  paintHead(sheet);
+  paintLaughingChildHead(transformSheet(sheet, { y: -90, scale: 0.46 }), 'topknot');
 }

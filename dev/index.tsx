@@ -1,3 +1,6 @@
+// react-native-web reads requestIdleCallback when it loads. This import must come first.
+import './browserSetup';
+
 import { registerRootComponent } from 'expo';
 import { App } from '../App';
 import { createInsetsProvider } from './createInsetsProvider';

@@ -8,6 +8,11 @@ import { isSolution } from '../support/isSolution';
 /** Longer than the interval within which the app treats two taps as one double tap. */
 const TAP_INTERVAL_MS = 380;
 
+/** Runs in the page. Also true when no element is mounted yet. */
+function areBelowViewport(elements: Element[]): boolean {
+  return elements.every((element) => element.getBoundingClientRect().top > window.innerHeight);
+}
+
 /** Operates the browser preview as a user would. */
 export class PreviewDriver {
   readonly strings: Strings;
@@ -56,7 +61,8 @@ export class PreviewDriver {
     const tile = this.page.getByRole('button', {
       name: new RegExp(`^${getUniqueTitle(getPoem(poemId))},`),
     });
-    while ((await tile.count()) === 0) await this.scrollBy(300);
+    // The list can unmount a tile again while it is still below the viewport.
+    while (await tile.evaluateAll(areBelowViewport)) await this.scrollBy(300);
     await tile.scrollIntoViewIfNeeded();
     return tile;
   }

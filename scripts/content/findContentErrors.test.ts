@@ -1,7 +1,17 @@
+import { readdirSync } from 'node:fs';
+import { collection } from '../../src/content/collection';
+import { meanings } from '../../src/content/meanings';
 import { findContentErrors } from './findContentErrors';
-import { loadContent } from './loadContent';
 
-const validContent = loadContent();
+const validContent = {
+  collection,
+  meanings,
+  bundledImagePaths: ['backdrops', 'stickers'].flatMap((directory) =>
+    readdirSync(`assets/${directory}`).map((fileName) => `${directory}/${fileName}`),
+  ),
+  displayedCharacters: ['诗'],
+  fontCharacters: new Set('诗岸'),
+};
 
 let content;
 
@@ -29,6 +39,10 @@ it.each([
   ['form is "seven_quatrain"; expected "five_quatrain"', (poem) => (poem.form = 'seven_quatrain')],
   ['level is "all"; expected "basic" or "advanced"', (poem) => (poem.level = 'all')],
   ['backdropId "desert" is not in backdrops', (poem) => (poem.backdropId = 'desert')],
+  [
+    'line "地上霜" has 0 possible distractors in its level; expected at least 3',
+    (poem) => (poem.lines[1] = '地上霜'),
+  ],
   ['meaning of line 4 has no en text', (_, meaning) => meaning.lines.pop()],
   ['notes has 1 entries; expected 2 to 4', (_, meaning) => meaning.notes.splice(1)],
 ])('names the poem in which %s', (expectedError, corruptPoem) => {

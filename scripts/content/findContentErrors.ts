@@ -1,4 +1,4 @@
-import type { Collection, Meanings } from '../../src/content/types';
+import type { Collection, Meanings, Poem } from '../../src/content/types';
 import { findMeaningErrors } from './findMeaningErrors';
 import { findPoemErrors } from './findPoemErrors';
 
@@ -22,6 +22,23 @@ function* findCountErrors(collection: Collection): Generator<string> {
       if (ids.indexOf(id) !== index) yield `${field} repeats the id "${id}"`;
     }
   }
+}
+
+/** A couplet question needs three distractors of the answer's length within the poem's level. */
+function* findCoupletErrors(poem: Poem, poems: Poem[]): Generator<string> {
+  const candidates = poems
+    .filter((other) => other !== poem && other.level === poem.level)
+    .flatMap(getSecondLines);
+  for (const line of getSecondLines(poem)) {
+    const candidateCount = candidates.filter(({ length }) => length === line.length).length;
+    if (candidateCount < 3) {
+      yield `line "${line}" has ${candidateCount} possible distractors in its level; expected at least 3`;
+    }
+  }
+}
+
+function getSecondLines(poem: Poem): string[] {
+  return poem.lines.filter((_, lineIndex) => lineIndex % 2 === 1);
 }
 
 function* findStickerErrors({ poems, stickers }: Collection): Generator<string> {
@@ -64,7 +81,11 @@ export function* findContentErrors(content: Content): Generator<string> {
   yield* findCountErrors(collection);
 
   for (const poem of collection.poems) {
-    const errors = [...findPoemErrors(poem), ...findMeaningErrors(poem, meanings)];
+    const errors = [
+      ...findPoemErrors(poem),
+      ...findCoupletErrors(poem, collection.poems),
+      ...findMeaningErrors(poem, meanings),
+    ];
     if (!collection.backdrops.some(({ id }) => id === poem.backdropId)) {
       errors.push(`backdropId "${poem.backdropId}" is not in backdrops`);
     }

@@ -71,10 +71,10 @@ export const poemStates: Record<string, ScreenState> = {
   'meaning-notes': { steps: [...openMeaning(LONGEST_POEM_ID), scrollToEnd] },
   'meaning-no-voice': { parameters: { speech: 'missing' }, steps: openMeaning('cun-ju') },
 
-  'recite-echo': { steps: openReciteStep(SHORTEST_POEM_ID, 'echo') },
+  'recite-repeat': { steps: openReciteStep(SHORTEST_POEM_ID, 'repeat') },
   'recite-no-voice': {
     parameters: { speech: 'missing' },
-    steps: openReciteStep(SHORTEST_POEM_ID, 'echo'),
+    steps: openReciteStep(SHORTEST_POEM_ID, 'repeat'),
   },
   'recite-half': { steps: openReciteStep('chi-shang', 'half') },
   'recite-initials-longest': { steps: openReciteStep(LONGEST_POEM_ID, 'initials') },

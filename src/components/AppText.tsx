@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { FONT_FAMILY } from '../assets/fonts';
 import { themeColors } from '../theme/colors';
 import {
+  baseTextStyle,
   maxFontScales,
   textVariants,
   wideTextVariants,
@@ -31,13 +31,12 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={isInFixedArea ? maxFontScales.fixed : maxFontScales.scrolling}
-      style={[styles.text, variants[variant], { color }, isCentered && styles.centered, style]}
+      style={[baseTextStyle, variants[variant], { color }, isCentered && styles.centered, style]}
       {...textProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  text: { fontFamily: FONT_FAMILY },
   centered: { textAlign: 'center' },
 });

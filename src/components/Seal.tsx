@@ -27,7 +27,7 @@ export function Seal({ size }: Props): ReactElement {
         <AppText
           allowFontScaling={false}
           color={themeColors.inverseText}
-          style={[styles.character, { fontSize: size * 0.62 }]}
+          style={{ fontSize: size * 0.62 }}
         >
           {SEAL_CHARACTER}
         </AppText>
@@ -44,5 +44,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderColor: themeColors.inverseText,
   },
-  character: { includeFontPadding: false },
 });

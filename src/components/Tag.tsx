@@ -17,7 +17,7 @@ export function Tag({ label }: Props): ReactElement {
 const styles = StyleSheet.create({
   tag: {
     alignSelf: 'center',
-    maxWidth: '100%',
+    flexShrink: 1,
     paddingHorizontal: 10,
     paddingVertical: 4,
     borderRadius: borderRadii.small,

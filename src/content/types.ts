@@ -44,14 +44,14 @@ export type Collection = { poems: Poem[]; backdrops: Backdrop[]; stickers: Stick
 
 export type WordNote = { word: string; pinyin: string; meaning: LocalizedText };
 
-export type PoemMeaning = {
+type PoemMeaning = {
   englishTitle: string;
   scene: LocalizedText;
   lines: LocalizedText[];
   notes: WordNote[];
 };
 
-export type PoetProfile = { englishName: string; introduction: LocalizedText };
+type PoetProfile = { englishName: string; introduction: LocalizedText };
 
 export type Meanings = {
   /** Keyed by `Poem.id`. */

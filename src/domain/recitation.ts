@@ -15,9 +15,9 @@ export type Recitation = {
   schedule: ReviewSchedule | null;
 };
 
-export type PassedRecitation = Recitation & { schedule: ReviewSchedule };
+type PassedRecitation = Recitation & { schedule: ReviewSchedule };
 
-/** A visit to the recitation steps, or a completed check when `checkResult` is set. */
+/** A move to another line or step of recitation, or a completed check when `checkResult` is set. */
 export type Practice = { poemId: string; practisedAt: string; checkResult?: CheckResult };
 
 export function isKnownByHeart(recitation: Recitation | undefined): recitation is PassedRecitation {

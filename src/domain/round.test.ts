@@ -1,22 +1,24 @@
 import { createPlayedRound } from '../../test/fakes/createPlayedRound';
 import { abandonRound, advanceQuestion, answerQuestion } from './round';
 
-function answerFirstQuestion(round) {
+const ANSWERED_AT = '2027-01-04T20:00:00.000Z';
+
+function addAnswer(round) {
   return answerQuestion(round, {
     id: 'extra-answer',
-    chosen: round.questions[0].correct,
-    answeredAt: round.startedAt,
+    chosen: round.questions[round.questionIndex].correct,
+    answeredAt: ANSWERED_AT,
   });
 }
 
 it('ignores a second answer to a question', () => {
-  const round = answerFirstQuestion(createPlayedRound({}));
-  expect(answerFirstQuestion(round)).toBe(round);
+  const round = addAnswer(createPlayedRound({}));
+  expect(addAnswer(round)).toBe(round);
 });
 
 it('ignores an answer in an abandoned round', () => {
   const round = abandonRound(createPlayedRound({}));
-  expect(answerFirstQuestion(round)).toBe(round);
+  expect(addAnswer(round)).toBe(round);
 });
 
 it('does not advance past an unanswered question', () => {
@@ -25,9 +27,6 @@ it('does not advance past an unanswered question', () => {
 });
 
 it('finishes at the time of the eighth answer', () => {
-  const playedAt = '2027-01-04T20:00:00.000Z';
-  expect(createPlayedRound({ correctCount: 8, playedAt })).toMatchObject({
-    state: 'finished',
-    finishedAt: playedAt,
-  });
+  const round = addAnswer(createPlayedRound({ correctCount: 7 }));
+  expect(round).toMatchObject({ state: 'finished', finishedAt: ANSWERED_AT });
 });

@@ -3,8 +3,8 @@ import { Mutex } from 'async-mutex';
 export type Write = () => Promise<void>;
 
 type WriteQueue = {
-  /** Runs the pending writes and then `write`. Rejects at the first failure, which stays pending. */
-  enqueueWrite(write: Write): Promise<void>;
+  /** Runs the pending writes and then `writes`. Rejects at the first failure and keeps the rest. */
+  runWrites(writes: Write[]): Promise<void>;
   /** Runs `write` once. On success, discards the pending writes. */
   supersedePendingWrites(write: Write): Promise<void>;
 };
@@ -15,9 +15,9 @@ export function createWriteQueue(): WriteQueue {
   let pendingWrites: Write[] = [];
 
   return {
-    enqueueWrite: (write) =>
+    runWrites: (writes) =>
       mutex.runExclusive(async () => {
-        pendingWrites.push(write);
+        pendingWrites.push(...writes);
         while (pendingWrites.length > 0) {
           await pendingWrites[0]();
           pendingWrites.shift();

@@ -3,20 +3,29 @@ import type { Level } from '../content/types';
 import { applyPractice, type CheckResult } from '../domain/recitation';
 import type { QuizRound } from '../domain/round';
 import type { Services } from '../services/Services';
-import { DEFAULT_LEVEL, type StoredProgress } from '../storage/ProgressRepository';
+import {
+  DEFAULT_LEVEL,
+  type FinishedRoundTotals,
+  type StoredProgress,
+} from '../storage/ProgressRepository';
 import { createWriteQueue, type Write } from './createWriteQueue';
 
 export type ProgressState = StoredProgress & {
   isLoaded: boolean;
   /** True from a failed write of the child's progress until a later write succeeds. */
   hasUnsavedChanges: boolean;
-  /** Never rejects: a failed read leaves the progress empty. */
+  /** Null until `loadRoundTotals`, whose cost grows with the history, so start-up omits it. */
+  roundTotals: FinishedRoundTotals | null;
+
+  // Reads never reject. A failed read gives empty values.
   loadProgress(): Promise<void>;
+  loadRoundTotals(): Promise<void>;
 
   // The child's actions never reject. A failed write is retried before the next one.
   markPoemRead(poemId: string): Promise<void>;
   recordPractice(poemId: string, checkResult?: CheckResult): Promise<void>;
   recordRound(round: QuizRound): Promise<void>;
+  retryFailedWrites(): Promise<void>;
 
   // The parent's actions reject when the write fails, and then change nothing.
   changeLevel(level: Level): Promise<void>;
@@ -29,12 +38,14 @@ const EMPTY_PROGRESS: Omit<StoredProgress, 'level'> = {
   recitations: new Map(),
 };
 
+const EMPTY_ROUND_TOTALS = { roundCount: 0, correctCount: 0 };
+
 export function createProgressStore({ repository, clock }: Services): StoreApi<ProgressState> {
   const writeQueue = createWriteQueue();
 
   return createStore<ProgressState>((set, get) => {
-    function saveWithRetry(write: Write): Promise<void> {
-      return writeQueue.enqueueWrite(write).then(
+    function saveWithRetry(...writes: Write[]): Promise<void> {
+      return writeQueue.runWrites(writes).then(
         () => set({ hasUnsavedChanges: false }),
         () => set({ hasUnsavedChanges: true }),
       );
@@ -45,11 +56,20 @@ export function createProgressStore({ repository, clock }: Services): StoreApi<P
       level: DEFAULT_LEVEL,
       isLoaded: false,
       hasUnsavedChanges: false,
+      roundTotals: null,
 
       async loadProgress() {
         const progress = await repository.loadProgress().catch(() => EMPTY_PROGRESS);
         set({ ...progress, isLoaded: true });
         await saveWithRetry(() => repository.abandonRoundsInProgress());
+      },
+
+      async loadRoundTotals() {
+        await get().retryFailedWrites();
+        const roundTotals = await repository
+          .loadFinishedRoundTotals()
+          .catch(() => EMPTY_ROUND_TOTALS);
+        set({ roundTotals });
       },
 
       markPoemRead(poemId) {
@@ -70,6 +90,8 @@ export function createProgressStore({ repository, clock }: Services): StoreApi<P
         return saveWithRetry(async () => set({ rewards: await repository.saveRound(round) }));
       },
 
+      retryFailedWrites: () => saveWithRetry(),
+
       async changeLevel(level) {
         await repository.saveLevel(level, clock.now().toISOString());
         set({ level });
@@ -77,7 +99,7 @@ export function createProgressStore({ repository, clock }: Services): StoreApi<P
 
       async resetProgress() {
         await writeQueue.supersedePendingWrites(() => repository.resetProgress());
-        set({ ...EMPTY_PROGRESS, hasUnsavedChanges: false });
+        set({ ...EMPTY_PROGRESS, roundTotals: EMPTY_ROUND_TOTALS, hasUnsavedChanges: false });
       },
     };
   });

@@ -40,8 +40,8 @@ const ACTIONS = {
   chooseCorrect: (system) => tapOption(system, true, 1),
   chooseIncorrect: (system) => tapOption(system, false, 1),
   doubleTap: (system) => tapOption(system, true, 2),
-  abandon: ({ stores }) => stores.round.getState().round && stores.round.getState().leaveRound(),
-  async restart(system) {
+  leaveRound: ({ stores }) => stores.round.getState().round && stores.round.getState().leaveRound(),
+  async restartApp(system) {
     // Answers that were reported as unsaved end with the process.
     if (system.stores.progress.getState().hasUnsavedChanges)
       system.expectedVerdicts = loadVerdicts(system);
@@ -51,10 +51,10 @@ const ACTIONS = {
     ignoreFailure(() =>
       stores.progress.getState().changeLevel(selectRandomItem(LEVELS, device.random)),
     ),
-  reset: (system) =>
+  resetProgress: (system) =>
     ignoreFailure(async () => {
       // Settings can be reached only after leaving the round.
-      await ACTIONS.abandon(system);
+      await ACTIONS.leaveRound(system);
       await system.stores.progress.getState().resetProgress();
       system.expectedVerdicts = [];
     }),
@@ -80,10 +80,10 @@ const actionName = fastCheck.oneof(
   },
   {
     weight: 12,
-    arbitrary: fastCheck.constantFrom('abandon', 'restart', 'changeLevel', 'changeClock'),
+    arbitrary: fastCheck.constantFrom('leaveRound', 'restartApp', 'changeLevel', 'changeClock'),
   },
   { weight: 12, arbitrary: fastCheck.constantFrom('toggleWriteFailure', 'failOneStatement') },
-  { weight: 1, arbitrary: fastCheck.constant('reset') },
+  { weight: 1, arbitrary: fastCheck.constant('resetProgress') },
 );
 
 function checkAfterEveryAction(checkInvariant) {

@@ -1,6 +1,4 @@
 import { useCallback, useRef, useState } from 'react';
-import { useServices } from '../services/ServicesContext';
-import { startUtterance } from '../services/speech/startUtterance';
 import type { Utterance } from '../services/speech/utterance';
 import { useVoiceStore } from './stores';
 import { useVisibleEffect } from './useVisibleEffect';
@@ -18,33 +16,30 @@ export type SpeechPlayer = {
 
 /** Owns the speech of one screen and stops it when the screen is no longer visible. */
 export function useSpeechPlayer(): SpeechPlayer {
-  const { speech } = useServices();
   const voiceId = useVoiceStore((state) => state.voiceId);
   const hasQueried = useVoiceStore((state) => state.hasQueried);
   const refreshVoice = useVoiceStore((state) => state.refreshVoice);
+  const speakExclusively = useVoiceStore((state) => state.speakExclusively);
   const [isSpeaking, setIsSpeaking] = useState(false);
   const [highlightIndex, setHighlightIndex] = useState<number | null>(null);
-  const cancelUtteranceRef = useRef<() => void>(undefined);
+  const cancelSpeechRef = useRef<() => void>(undefined);
 
-  const stopSpeech = useCallback(() => cancelUtteranceRef.current?.(), []);
+  const stopSpeech = useCallback(() => cancelSpeechRef.current?.(), []);
 
   const startSpeech = useCallback(
-    function speakInOrder(...[utterance, ...remainingUtterances]: Utterance[]): void {
+    (...utterances: Utterance[]) => {
       if (voiceId === null) return;
       stopSpeech();
       setIsSpeaking(true);
-      cancelUtteranceRef.current = startUtterance(speech, voiceId, utterance, {
+      cancelSpeechRef.current = speakExclusively(voiceId, utterances, {
         onHighlightChange: setHighlightIndex,
-        onEnd: (outcome) => {
+        onEnd() {
           setIsSpeaking(false);
           setHighlightIndex(null);
-          if (outcome === 'completed' && remainingUtterances.length > 0) {
-            speakInOrder(...remainingUtterances);
-          }
         },
       });
     },
-    [speech, voiceId, stopSpeech],
+    [voiceId, stopSpeech, speakExclusively],
   );
 
   useVisibleEffect(

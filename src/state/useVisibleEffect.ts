@@ -9,7 +9,7 @@ import { AppState } from 'react-native';
 export function useVisibleEffect(effect: EffectCallback): void {
   useFocusEffect(
     useCallback(() => {
-      let cleanup = effect();
+      let cleanup = AppState.currentState === 'background' ? undefined : effect();
       const subscription = AppState.addEventListener('change', (appState) => {
         cleanup?.();
         cleanup = appState === 'active' ? effect() : undefined;

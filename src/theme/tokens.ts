@@ -8,7 +8,7 @@ export const borderRadii = { small: 5, card: 8, pill: 999 };
 export const touchTargetSizes = { minimum: 48, primary: 56, widePrimary: 72 };
 
 export const cardStyles = {
-  resting: {
+  default: {
     backgroundColor: themeColors.card,
     borderColor: themeColors.outline,
     borderRadius: borderRadii.card,

@@ -1,6 +1,12 @@
 import type { TextStyle } from 'react-native';
+import { FONT_FAMILY } from '../assets/fonts';
 
-/** The font has one weight: on Android a bold weight replaces it with the system font. */
+/**
+ * On Android, font padding would make lines 18% taller than on iOS, and a bold weight would
+ * replace the font with the system's.
+ */
+export const baseTextStyle: TextStyle = { fontFamily: FONT_FAMILY, includeFontPadding: false };
+
 export const textVariants = {
   display: { fontSize: 32 },
   title: { fontSize: 22 },

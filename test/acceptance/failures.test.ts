@@ -1,9 +1,11 @@
 import { screen, within } from '@testing-library/react-native';
 import { createSqliteRepository } from '../../src/storage/createSqliteRepository';
-import { launchFreshApp, restartApp, tapButton, tapRadio } from '../support/app';
+import { changeAppState, launchFreshApp, restartApp, tapButton, tapRadio } from '../support/app';
 import {
   answerCorrectly,
+  answerIncorrectly,
   launchAppAfterRound,
+  leaveRoundForShore,
   openPoem,
   openSettings,
   playQuestions,
@@ -85,6 +87,30 @@ describe('the first successful write after failed answers', () => {
 
   it('removes the save error', () => {
     expect(screen.queryByText(SAVE_ERROR)).toBeNull();
+  });
+});
+
+describe('when storage recovers after a round that was not saved', () => {
+  beforeEach(async () => {
+    device = await launchFreshApp();
+    device.faults.write = true;
+    await startRound();
+    await answerIncorrectly();
+    await leaveRoundForShore();
+    device.faults.write = false;
+  });
+
+  it('Mistakes lists its mistake', async () => {
+    await tapButton('Mistakes');
+    expect(screen.getAllByTestId('mistake-row')).toHaveLength(1);
+  });
+
+  it.each([
+    ['opening Settings', openSettings],
+    ['backgrounding', () => changeAppState('background')],
+  ])('%s stores its answer', async (_, runAction) => {
+    await runAction();
+    expect(device.database.selectRows('SELECT * FROM quiz_answer')).toHaveLength(1);
   });
 });
 

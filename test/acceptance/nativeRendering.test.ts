@@ -33,6 +33,18 @@ it.each(['lineHeight', 'fontWeight'])(
   },
 );
 
+it('pinyin has no font padding, which makes lines taller on Android', async () => {
+  await launchFreshApp();
+  await openPoem('静夜思');
+  expect(screen.getByText('chuáng')).toHaveStyle({ includeFontPadding: false });
+});
+
+it('a phrase has no maxWidth, whose rounding in Yoga wraps a last character that fits', async () => {
+  await launchFreshApp();
+  await openPoem('静夜思');
+  expect(getStyle(screen.getByTestId('poem-title'))).not.toHaveProperty('maxWidth');
+});
+
 it('a round disables the swipe-back gesture', async () => {
   await launchFreshApp();
   await startRound();

@@ -1,4 +1,5 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { themeColors } from '../../src/theme/colors';
 import {
   changeAppState,
@@ -144,6 +145,15 @@ describe('Round Result', () => {
     await tapButton('Home');
     expect(screen.getByTestId('verse-grid')).toBeOnTheScreen();
   });
+});
+
+it('the Android back button abandons the round', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  device = await launchFreshApp();
+  await startRound();
+  const [, handleBackPress] = addEventListener.mock.lastCall;
+  await act(async () => handleBackPress());
+  expect(getRoundStates()).toEqual(['abandoned']);
 });
 
 it('the Play Menu shows the current level', async () => {

@@ -94,6 +94,14 @@ describe('mail failure', () => {
     expect(screen.getByText(MAIL_UNAVAILABLE)).toBeOnTheScreen();
   });
 
+  it('disables Submit while isAvailableAsync is pending', async () => {
+    await launchFreshApp({
+      mail: { ...createFakeMail(), isAvailableAsync: () => new Promise(() => {}) },
+    });
+    await submitReport('Too quiet');
+    expect(getButton('Submit')).toBeDisabled();
+  });
+
   it('keeps the screen usable when composeAsync never settles', async () => {
     await launchFreshApp({
       mail: { ...createFakeMail(), composeAsync: () => new Promise(() => {}) },

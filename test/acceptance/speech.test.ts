@@ -5,12 +5,17 @@ import { openPoem } from '../support/flows';
 import { getButton } from '../support/queries';
 
 const MISSING_VOICE_HINT = 'Add a Chinese voice in system settings.';
+const SLOW_QUERY_MS = 8000;
 
 let speech;
 
 beforeEach(() => {
   speech = createFakeSpeech();
 });
+
+function queryVoicesSlowly() {
+  return new Promise((resolve) => setTimeout(resolve, SLOW_QUERY_MS, [MANDARIN_VOICE]));
+}
 
 async function openReader() {
   await launchFreshApp({ speech });
@@ -53,11 +58,17 @@ describe('voice query', () => {
     expect(screen.queryByText(MISSING_VOICE_HINT)).toBeNull();
   });
 
-  it('accepts a result after the timeout', async () => {
-    speech.getAvailableVoicesAsync = () =>
-      new Promise((resolve) => setTimeout(resolve, 8000, [MANDARIN_VOICE]));
+  it('keeps the voice when a later query rejects', async () => {
     await openReader();
-    await advanceTime(8000);
+    speech.getAvailableVoicesAsync = () => Promise.reject(new Error('Engine failure'));
+    await tapButton('Meaning');
+    expect(getButton('Listen')).toBeEnabled();
+  });
+
+  it('accepts a result after the timeout', async () => {
+    speech.getAvailableVoicesAsync = queryVoicesSlowly;
+    await openReader();
+    await advanceTime(SLOW_QUERY_MS);
     expect(getButton('Listen')).toBeEnabled();
   });
 
@@ -98,6 +109,21 @@ describe('utterance', () => {
     await startListening();
     await tapButton(buttonName);
     expect(speech.activeCall).toBeNull();
+  });
+
+  it('is replaced by the first line when Recite opens', async () => {
+    await startListening();
+    await tapButton('Recite');
+    expect(speech.activeCall.text).toBe('鹅，鹅，鹅，');
+  });
+
+  it('does not start when the voice is found while the app is in the background', async () => {
+    speech.getAvailableVoicesAsync = queryVoicesSlowly;
+    await openReader();
+    await tapButton('Recite');
+    await changeAppState('background');
+    await advanceTime(SLOW_QUERY_MS);
+    expect(speech.calls).toEqual([]);
   });
 
   it('stops in the background', async () => {

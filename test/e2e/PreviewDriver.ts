@@ -8,9 +8,11 @@ import { isSolution } from '../support/isSolution';
 /** Longer than the interval within which the app treats two taps as one double tap. */
 const TAP_INTERVAL_MS = 380;
 
-/** Runs in the page. Also true when no element is mounted yet. */
+/** Runs in the page. Also true when no element is mounted. */
 function areBelowViewport(elements: Element[]): boolean {
-  return elements.every((element) => element.getBoundingClientRect().top > window.innerHeight);
+  return elements.every(
+    (element) => !element.isConnected || element.getBoundingClientRect().top > window.innerHeight,
+  );
 }
 
 /** Operates the browser preview as a user would. */

@@ -5,7 +5,7 @@ import { PreviewDriver } from './PreviewDriver';
 test.use({ viewport: { width: 375, height: 667 } });
 
 for (const type of QUESTION_TYPES) {
-  test(`a ${type} question, its options and Next fit without scrolling`, async ({ page }) => {
+  test(`the ${type} question, its options and Next fit without scrolling`, async ({ page }) => {
     const driver = new PreviewDriver(page);
     await driver.openApp({ scenario: 'write-failure', insets: '20,0', seed: '7' });
     await driver.startRound(type);
@@ -22,26 +22,34 @@ for (const type of QUESTION_TYPES) {
   });
 }
 
-test('the controls of every main screen are at least 48 points wide and high', async ({ page }) => {
+test('Next lies below every option of the following question', async ({ page }) => {
   const driver = new PreviewDriver(page);
-  await driver.openApp({ scenario: 'progress' });
-  const tour = [
-    'Review: 咏鹅',
-    'Back',
-    '咏鹅, 唐·骆宾王, Read, Known by heart',
-    'Back',
-    'Mistakes',
-    'Back',
-    'Stickers',
-    'Back',
-    'Settings',
-    'Back',
-    'Play',
-    'Mixed',
-  ];
+  await driver.openApp({ scenario: 'fresh', insets: '20,0' });
+  await driver.startRound('couplet');
+  await driver.answerQuestion(true);
+  const nextButton = await driver.getButton('Next').boundingBox();
+  await driver.tapButton('Next');
 
-  for (const buttonName of tour) {
-    await driver.tapButton(buttonName);
+  const lastOption = await driver.getVisible('answer-option').last().boundingBox();
+  expect(lastOption.y + lastOption.height).toBeLessThan(nextButton.y);
+});
+
+const BUTTON_PATHS_BY_SCREEN = {
+  Shore: [],
+  Reader: ['咏鹅, 唐·骆宾王, Read, Known by heart'],
+  Recite: ['Review: 咏鹅'],
+  Quiz: ['Play', 'Mixed'],
+  Mistakes: ['Mistakes'],
+  Stickers: ['Stickers'],
+  'Parent Gate': ['Settings'],
+};
+
+for (const [screenName, buttonNames] of Object.entries(BUTTON_PATHS_BY_SCREEN)) {
+  test(`every control of ${screenName} is at least 48 points wide and high`, async ({ page }) => {
+    const driver = new PreviewDriver(page);
+    await driver.openApp({ scenario: 'progress' });
+    for (const buttonName of buttonNames) await driver.tapButton(buttonName);
+
     const controls = page.getByRole('button').or(page.getByRole('radio'));
     const smallControlNames = await controls.evaluateAll((elements) =>
       elements
@@ -49,5 +57,5 @@ test('the controls of every main screen are at least 48 points wide and high', a
         .map((element) => element.ariaLabel),
     );
     expect(smallControlNames).toEqual([]);
-  }
-});
+  });
+}

@@ -9,7 +9,7 @@ export const CHARACTER_DURATION_MS = 300;
 
 type SpeakCall = { text: string; options: SpeakOptions };
 
-export type FakeSpeech = SpeechEngine & {
+type FakeSpeech = SpeechEngine & {
   voices: SpeechVoice[];
   calls: SpeakCall[];
   /** The call that is being spoken. */

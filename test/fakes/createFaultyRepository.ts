@@ -1,7 +1,7 @@
 import type { ProgressRepository } from '../../src/storage/ProgressRepository';
 
 /** Read on every call, so that a caller can turn a failure on and off. */
-export type RepositoryFaults = { read: boolean; write: boolean };
+type RepositoryFaults = { read: boolean; write: boolean };
 
 /** Wraps `repository` so that its reads or writes reject while `faults` says so. */
 export function createFaultyRepository(

@@ -27,8 +27,7 @@ function createEmptyTables(): ProgressTables {
   };
 }
 
-/** `reports` is exposed because the repository interface has no way to read them. */
-export function createMemoryRepository(): ProgressRepository & { reports: Report[] } {
+export function createMemoryRepository(): ProgressRepository {
   const reports: Report[] = [];
   let storedLevel = DEFAULT_LEVEL;
   let tables = createEmptyTables();
@@ -41,8 +40,6 @@ export function createMemoryRepository(): ProgressRepository & { reports: Report
   }
 
   return {
-    reports,
-
     loadProgress: async () => ({
       level: storedLevel,
       readPoemIds: new Set(tables.readPoemIds),

@@ -54,6 +54,12 @@ describe('the Android project', () => {
     expect(updatesEnabled).toBe('false');
   });
 
+  test('breaks lines by glyph advances', () => {
+    expect(readGeneratedFile('android/app/src/main/res/values/styles.xml')).toMatch(
+      /"android:useBoundsForWidth"[^>]*>false</,
+    );
+  });
+
   test('disables backup', async () => {
     expect(await readApplicationAttributes()).toHaveProperty('android:allowBackup', 'false');
   });

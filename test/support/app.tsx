@@ -20,6 +20,7 @@ beforeEach(() => {
   jest.useFakeTimers({ now: START_TIME });
   jest.clearAllMocks();
   setReducedMotion(true);
+  AppState.currentState = 'active';
   jest.mocked(AppState.addEventListener).mockImplementation((_, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
@@ -57,6 +58,7 @@ export async function restartApp(services: Services) {
 }
 
 export async function changeAppState(state: AppStateStatus) {
+  AppState.currentState = state;
   act(() => [...appStateListeners].forEach((listener) => listener(state)));
   await advanceTime(0);
 }

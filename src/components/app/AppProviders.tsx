@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 import type { Services } from '../../services/Services';
 import { ServicesContext } from '../../services/ServicesContext';
 import { createStores, StoresContext } from '../../state/stores';
@@ -12,6 +13,13 @@ type Props = { services: Services; children: ReactNode };
 export function AppProviders({ services, children }: Props): ReactElement {
   const [stores] = useState(() => createStores(services));
   const [doubleTapDetector] = useState(() => createDoubleTapDetector());
+
+  // The system may end a backgrounded app, which would lose its failed writes.
+  useEffect(() => {
+    const { retryFailedWrites } = stores.progress.getState();
+    const subscription = AppState.addEventListener('change', retryFailedWrites);
+    return () => subscription.remove();
+  }, [stores]);
 
   return (
     <ServicesContext value={services}>

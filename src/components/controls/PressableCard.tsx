@@ -8,7 +8,7 @@ type Props = Omit<TapTargetProps, 'style'> & { style?: StyleProp<ViewStyle> };
 export function PressableCard({ style, ...tapTargetProps }: Props): ReactElement {
   return (
     <TapTarget
-      style={({ pressed }) => [cardStyles.resting, style, pressed && cardStyles.pressed]}
+      style={({ pressed }) => [cardStyles.default, style, pressed && cardStyles.pressed]}
       {...tapTargetProps}
     />
   );

@@ -5,7 +5,7 @@ it.each([
   ['a quick tap elsewhere', { x: 160, y: 100, timestamp: 1200 }, false],
   ['a later tap at the same point', { x: 100, y: 100, timestamp: 1400 }, false],
 ])('classifies %s', (_, secondTap, expectedIsDoubleTap) => {
-  const isDoubleTap = createDoubleTapDetector();
-  isDoubleTap({ x: 100, y: 100, timestamp: 1000 });
-  expect(isDoubleTap(secondTap)).toBe(expectedIsDoubleTap);
+  const detectDoubleTap = createDoubleTapDetector();
+  detectDoubleTap({ x: 100, y: 100, timestamp: 1000 });
+  expect(detectDoubleTap(secondTap)).toBe(expectedIsDoubleTap);
 });

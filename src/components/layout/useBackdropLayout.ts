@@ -3,13 +3,13 @@ import { HEADER_HEIGHT } from './ScreenHeader';
 
 const BACKDROP_ASPECT_RATIO = 1170 / 2532;
 /** Fractions of a backdrop's height: it is pale down to the first; its subject ends at the second. */
-const PALE_AREA_END = 0.66;
+const TEXT_ZONE_END = 0.66;
 const SUBJECT_END = 0.87;
 
 type BackdropLayout = {
   frame: { top: number; left: number; width: number; height: number };
   /** The height below the header in which text is legible directly on the painting. */
-  paleAreaHeight: number;
+  textZoneHeight: number;
   subjectHeight: number;
 };
 
@@ -25,7 +25,7 @@ export function useBackdropLayout(): BackdropLayout {
 
   return {
     frame: { top, left: (windowWidth - width) / 2, width, height },
-    paleAreaHeight: Math.floor(top + height * PALE_AREA_END - topInset - HEADER_HEIGHT),
-    subjectHeight: height * (SUBJECT_END - PALE_AREA_END),
+    textZoneHeight: Math.floor(top + height * TEXT_ZONE_END - topInset - HEADER_HEIGHT),
+    subjectHeight: height * (SUBJECT_END - TEXT_ZONE_END),
   };
 }

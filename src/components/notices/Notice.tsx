@@ -31,7 +31,6 @@ export function Notice({ message, icon: Icon, tone }: Props): ReactElement {
 const styles = StyleSheet.create({
   notice: {
     alignSelf: 'center',
-    maxWidth: '100%',
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { FONT_FAMILY } from '../../assets/fonts';
 import { BLANK, type PhraseCell } from '../../content/phrase';
 import { themeColors } from '../../theme/colors';
+import { baseTextStyle } from '../../theme/typography';
 import { getCellMetrics } from './cellMetrics';
 import { WritingGrid } from './WritingGrid';
 
@@ -26,7 +26,7 @@ export function CharacterCell({
   isHidden = false,
 }: CharacterCellProps): ReactElement {
   const { pinyinSize, cellWidth, punctuationWidth } = getCellMetrics(size);
-  const characterStyle = [styles.text, { fontSize: size, color: color ?? themeColors.text }];
+  const characterStyle = [baseTextStyle, { fontSize: size, color: color ?? themeColors.text }];
   const pinyinStyle = [styles.pinyin, { fontSize: pinyinSize, color: color ?? themeColors.pinyin }];
   // A full-width mark is mostly empty space, which this margin removes.
   const punctuationMargin = punctuationWidth - size;
@@ -65,8 +65,7 @@ export function CharacterCell({
 const styles = StyleSheet.create({
   cell: { flexDirection: 'row', alignItems: 'flex-end' },
   column: { alignItems: 'center' },
-  text: { fontFamily: FONT_FAMILY, includeFontPadding: false },
   blank: { color: themeColors.primary },
   // No lineHeight: Android clips tone marks when it is below the font's natural height.
-  pinyin: { fontFamily: FONT_FAMILY, paddingHorizontal: 1.5 },
+  pinyin: { ...baseTextStyle, paddingHorizontal: 1.5 },
 });

@@ -38,6 +38,6 @@ export function PinyinText({
 }
 
 const styles = StyleSheet.create({
-  row: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 },
   centered: { justifyContent: 'center' },
 });

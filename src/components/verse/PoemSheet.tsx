@@ -22,12 +22,12 @@ export function PoemSheet({
   renderLine,
   onBackgroundPress,
 }: Props): ReactElement {
-  const { paleAreaHeight, subjectHeight } = useBackdropLayout();
+  const { textZoneHeight, subjectHeight } = useBackdropLayout();
   const { scrollViewRef, recordViewportLayout, recordRowLayout } = useFollowScroll(activeLineIndex);
-  const [isOverDarkPaint, setIsOverDarkPaint] = useState(false);
+  const [exceedsTextZone, setExceedsTextZone] = useState(false);
 
   function handleTextLayout({ nativeEvent }: LayoutChangeEvent): void {
-    setIsOverDarkPaint(Math.floor(nativeEvent.layout.height) > paleAreaHeight);
+    setExceedsTextZone(Math.floor(nativeEvent.layout.height) > textZoneHeight);
   }
 
   return (
@@ -43,14 +43,14 @@ export function PoemSheet({
         testID="poem-background"
         onPress={onBackgroundPress}
         // The padding lets the end of a long poem scroll clear of the painting's subject.
-        style={[styles.fill, isOverDarkPaint && { paddingBottom: subjectHeight }]}
+        style={[styles.fill, exceedsTextZone && { paddingBottom: subjectHeight }]}
       >
         <View
           testID="poem-text"
           onLayout={handleTextLayout}
-          style={[styles.text, { minHeight: paleAreaHeight }]}
+          style={[styles.text, { minHeight: textZoneHeight }]}
         >
-          {isOverDarkPaint && <VerseWash top={paleAreaHeight} />}
+          {exceedsTextZone && <VerseWash top={textZoneHeight} />}
           <PoemHeading poem={poem} />
           {poem.lines.map((_, lineIndex) => (
             <View key={lineIndex} onLayout={(event) => recordRowLayout(lineIndex, event)}>

@@ -4,7 +4,7 @@ const PINYIN_SIZE_RATIO = 0.36;
 const CELL_WIDTH_RATIO = 1.32;
 const PUNCTUATION_WIDTH_RATIO = 0.3;
 
-export type CellMetrics = { pinyinSize: number; cellWidth: number; punctuationWidth: number };
+type CellMetrics = { pinyinSize: number; cellWidth: number; punctuationWidth: number };
 
 export function getCellMetrics(characterSize: number): CellMetrics {
   return {

@@ -15,10 +15,10 @@ const VERSE_METRICS = {
 /** Returns the largest character size that fits the width and keeps a quatrain on pale paint. */
 export function useVerseSize(poem: Poem): number {
   const { contentWidth, sizeClass, fontScale } = useResponsiveMetrics();
-  const { paleAreaHeight } = useBackdropLayout();
+  const { textZoneHeight } = useBackdropLayout();
   const { maxSize, headingHeight } = VERSE_METRICS[sizeClass];
 
-  const sizeForHeight = Math.floor((paleAreaHeight - headingHeight) / QUATRAIN_HEIGHT_RATIO);
+  const sizeForHeight = Math.floor((textZoneHeight - headingHeight) / QUATRAIN_HEIGHT_RATIO);
   const preferredSize = Math.min(maxSize, Math.max(MIN_SIZE, sizeForHeight));
   const maxCellCount = Math.max(...poem.lines.map((line) => line.length));
   return fitCharacterSize(maxCellCount, contentWidth, preferredSize * Math.max(1, fontScale));

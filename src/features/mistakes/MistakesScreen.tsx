@@ -6,6 +6,7 @@ import { IllustratedMessage } from '../../components/IllustratedMessage';
 import { ScreenContainer } from '../../components/layout/ScreenContainer';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenList } from '../../components/layout/ScreenList';
+import { StatusNotices } from '../../components/notices/StatusNotices';
 import type { ScreenProps } from '../../navigation/types';
 import { useStrings } from '../../services/ServicesContext';
 import { MistakeRow } from './MistakeRow';
@@ -27,6 +28,7 @@ export function MistakesScreen({ navigation }: ScreenProps<'Mistakes'>): ReactEl
           illustration={illustrations.mistakesEmpty}
           title={strings.mistakes.empty}
         >
+          <StatusNotices />
           <ActionButton
             label={strings.shore.play}
             icon={Play}

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useServices } from '../../services/ServicesContext';
+import { useProgressStore } from '../../state/stores';
 import type { Mistake } from '../../storage/ProgressRepository';
 
 export const MISTAKE_PAGE_SIZE = 20;
@@ -23,6 +24,7 @@ function appendPage(mistakes: Mistake[], page: Mistake[]): Mistake[] {
 /** Loads uncleared mistakes one page at a time. A failed read ends the list. */
 export function useMistakeList(): MistakeList {
   const { repository } = useServices();
+  const retryFailedWrites = useProgressStore((state) => state.retryFailedWrites);
   const [mistakes, setMistakes] = useState<Mistake[]>([]);
   const [hasNextPage, setHasNextPage] = useState(true);
   const [unsavedMistakeId, setUnsavedMistakeId] = useState<string | null>(null);
@@ -41,8 +43,8 @@ export function useMistakeList(): MistakeList {
   }, [repository, hasNextPage, oldestSequence]);
 
   useEffect(() => {
-    if (!hasRows) void loadNextPage();
-  }, [hasRows, loadNextPage]);
+    if (!hasRows) void retryFailedWrites().then(loadNextPage);
+  }, [hasRows, retryFailedWrites, loadNextPage]);
 
   const clearMistake = useCallback(
     async (mistakeId: string) => {

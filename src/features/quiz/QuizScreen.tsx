@@ -33,7 +33,7 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>): ReactElement {
 
   const question = round.questions[round.questionIndex];
   const answer = getCurrentAnswer(round);
-  const newSticker = answer && stickers.at(shownStickerCount);
+  const newSticker = answer?.isCorrect ? stickers.at(shownStickerCount) : undefined;
 
   useAnnouncement(answer && formatAnswerAnnouncement(answer, newSticker, strings));
   useEffect(() => navigation.addListener('beforeRemove', leaveRound), [navigation, leaveRound]);

@@ -28,7 +28,7 @@ type QuestionDraft = Pick<Question, 'prompt' | 'correct' | 'lineIndex'> & {
   distractorCandidates: SpokenPhrase[];
 };
 
-function draftCoupletQuestion(poem: Poem, otherPoems: Poem[], random: RandomSource): QuestionDraft {
+function createCoupletDraft(poem: Poem, otherPoems: Poem[], random: RandomSource): QuestionDraft {
   const lineIndex = 2 * getRandomInteger(0, poem.lines.length / 2 - 1, random);
   const [prompt, correct] = getLinePhrases(poem).slice(lineIndex);
   const distractorCandidates = otherPoems
@@ -46,7 +46,7 @@ function getBlankPositions(poem: Poem): { lineIndex: number; blankIndex: number 
   );
 }
 
-function draftBlankQuestion(poem: Poem, otherPoems: Poem[], random: RandomSource): QuestionDraft {
+function createBlankDraft(poem: Poem, otherPoems: Poem[], random: RandomSource): QuestionDraft {
   const { lineIndex, blankIndex } = selectRandomItem(getBlankPositions(poem), random);
   const prompt = getLinePhraseWithBlank(poem, lineIndex, blankIndex);
   const correct = getCharacterPhrases(poem, lineIndex)[blankIndex];
@@ -58,7 +58,7 @@ function draftBlankQuestion(poem: Poem, otherPoems: Poem[], random: RandomSource
   return { lineIndex, prompt, correct, distractorCandidates };
 }
 
-function draftAuthorQuestion(poem: Poem, otherPoems: Poem[], random: RandomSource): QuestionDraft {
+function createAuthorDraft(poem: Poem, otherPoems: Poem[], random: RandomSource): QuestionDraft {
   const linesWithoutPoet = poem.lines.filter((line) => !line.includes(poem.poet));
   const lineIndex = poem.lines.indexOf(selectRandomItem(linesWithoutPoet, random));
   const poolPoets = new Set([poem, ...otherPoems].map(({ poet }) => poet));
@@ -71,10 +71,10 @@ function draftAuthorQuestion(poem: Poem, otherPoems: Poem[], random: RandomSourc
   };
 }
 
-const questionDrafters = {
-  couplet: draftCoupletQuestion,
-  blank: draftBlankQuestion,
-  author: draftAuthorQuestion,
+const draftFactories = {
+  couplet: createCoupletDraft,
+  blank: createBlankDraft,
+  author: createAuthorDraft,
 };
 
 /** Creates the questions of one round. A poem repeats only when `pool` has fewer than eight. */
@@ -86,7 +86,7 @@ export function createQuestions(mode: QuizMode, pool: Poem[], random: RandomSour
     const otherPoems = pool.filter((otherPoem) => otherPoem !== poem);
     const type = mode === 'mixed' ? QUESTION_TYPES[questionIndex % QUESTION_TYPES.length] : mode;
 
-    const { distractorCandidates, ...draft } = questionDrafters[type](poem, otherPoems, random);
+    const { distractorCandidates, ...draft } = draftFactories[type](poem, otherPoems, random);
     const distractors = selectDistractors(
       distractorCandidates,
       [draft.correct],

@@ -59,7 +59,7 @@ export function CheckStep({ poem, player, onStepChange, onDone }: Props): ReactE
         activeLineIndex={check.lineIndex}
         renderLine={(lineIndex) => <CheckLine poem={poem} lineIndex={lineIndex} check={check} />}
       />
-      <StepFooter instruction={recite.instructions.check}>
+      <StepFooter instruction={recite.instructions.check} isVoiceMissing={player.isVoiceMissing}>
         <ChoiceGrid key={check.lineIndex} check={check} player={player} onChoose={handleChoice} />
       </StepFooter>
     </>

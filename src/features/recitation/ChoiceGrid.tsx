@@ -68,16 +68,14 @@ export function ChoiceGrid({ check, player, onChoose }: Props): ReactElement {
           </FeedbackMotion>
         );
       })}
-      {player.canSpeak && (
-        <View style={[styles.slot, { width, height }]}>
-          <ListenButton
-            player={player}
-            variant="primary"
-            isIconOnly
-            onListen={speakRemainingChoices}
-          />
-        </View>
-      )}
+      <View style={[styles.slot, { width, height }]}>
+        <ListenButton
+          player={player}
+          variant="primary"
+          isIconOnly
+          onListen={speakRemainingChoices}
+        />
+      </View>
     </View>
   );
 }

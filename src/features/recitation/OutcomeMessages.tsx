@@ -2,7 +2,7 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { SpringLanding } from '../../components/motion/SpringLanding';
+import { SpringScaleIn } from '../../components/motion/SpringScaleIn';
 import { useAnnouncement } from '../../components/notices/useAnnouncement';
 import { OutlinedCard } from '../../components/OutlinedCard';
 import { Seal } from '../../components/Seal';
@@ -17,9 +17,9 @@ export function PassedMessage({ schedule }: { schedule: ReviewSchedule }): React
       title={recite.passed}
       detail={recite.formatNextReview(common.formatDate(getDueDate(schedule)))}
     >
-      <SpringLanding>
+      <SpringScaleIn>
         <Seal size={60} />
-      </SpringLanding>
+      </SpringScaleIn>
     </MessageCard>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { BackdropContainer } from '../../components/layout/BackdropContainer';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { getPoem } from '../../content/collection';
@@ -6,7 +6,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { useProgressStore } from '../../state/stores';
 import { useSpeechPlayer } from '../../state/useSpeechPlayer';
 import { CheckStep } from './CheckStep';
-import { EchoStep } from './EchoStep';
+import { RepeatStep } from './RepeatStep';
 import { createHalfMask, createInitialsMask } from './mask';
 import { MaskStep } from './MaskStep';
 import type { ReciteStep } from './steps';
@@ -17,15 +17,17 @@ export function ReciteScreen({ navigation, route }: ScreenProps<'Recite'>): Reac
   const poem = getPoem(poemId);
   const player = useSpeechPlayer();
   const recordPractice = useProgressStore((state) => state.recordPractice);
-  const [step, setStep] = useState<ReciteStep>(isReview ? 'check' : 'echo');
+  const [step, setStep] = useState<ReciteStep>(isReview ? 'check' : 'repeat');
 
-  useEffect(() => {
+  // Opening the screen alone is not practice: an accidental tap would replace the poem in Today.
+  function handlePractice(): void {
     void recordPractice(poemId);
-  }, [recordPractice, poemId]);
+  }
 
   function changeStep(nextStep: ReciteStep): void {
     player.stopSpeech();
     setStep(nextStep);
+    handlePractice();
   }
 
   const stepProps = { poem, player, onStepChange: changeStep };
@@ -35,7 +37,7 @@ export function ReciteScreen({ navigation, route }: ScreenProps<'Recite'>): Reac
       <ScreenHeader>
         <StepSelector currentStep={step} onStepChange={changeStep} />
       </ScreenHeader>
-      {step === 'echo' && <EchoStep {...stepProps} />}
+      {step === 'repeat' && <RepeatStep {...stepProps} onLineChange={handlePractice} />}
       {step === 'half' && (
         <MaskStep {...stepProps} createMask={createHalfMask} nextStep="initials" />
       )}

@@ -6,11 +6,11 @@ import Stamp from 'lucide-react-native/icons/stamp';
 import type { Poem } from '../../content/types';
 import type { SpeechPlayer } from '../../state/useSpeechPlayer';
 
-export const RECITE_STEPS = ['echo', 'half', 'initials', 'check'] as const;
+export const RECITE_STEPS = ['repeat', 'half', 'initials', 'check'] as const;
 export type ReciteStep = (typeof RECITE_STEPS)[number];
 
 export const stepIcons: Record<ReciteStep, LucideIcon> = {
-  echo: Ear,
+  repeat: Ear,
   half: Grid2x2,
   initials: EyeOff,
   check: Stamp,

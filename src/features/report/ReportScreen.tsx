@@ -75,7 +75,7 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>): ReactElemen
             label={report.submit}
             icon={Send}
             variant="primary"
-            isDisabled={validity !== 'valid'}
+            isDisabled={validity !== 'valid' || submission?.mailStatus === 'checking'}
             onPress={handleSubmit}
           />
           {isSubmitted ? (

@@ -32,7 +32,7 @@ export function ReportTextField({ text, onChangeText }: Props): ReactElement {
         placeholder={report.placeholder}
         placeholderTextColor={themeColors.mutedText}
         maxFontSizeMultiplier={maxFontScales.scrolling}
-        style={[cardStyles.resting, styles.input, validity === 'too_long' && cardStyles.incorrect]}
+        style={[cardStyles.default, styles.input, validity === 'too_long' && cardStyles.incorrect]}
       />
       <View style={styles.messageRow}>
         <AppText variant="caption" color={messageColor} style={styles.message}>

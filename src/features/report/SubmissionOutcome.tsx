@@ -27,9 +27,7 @@ export function SubmissionOutcome({ submission }: Props): ReactElement {
       ) : (
         <SaveErrorNotice />
       )}
-      <AppText isCentered>
-        {submission.isMailAvailable ? report.handedToMail : report.mailUnavailable}
-      </AppText>
+      <AppText isCentered>{report.mailStatuses[submission.mailStatus]}</AppText>
       {/* Shown in both cases, because some Android mail apps ignore the prefilled body. */}
       <CopyableText text={submission.mailBody} />
     </OutlinedCard>

@@ -8,7 +8,7 @@ export type Submission = {
   text: string;
   mailBody: string;
   isSaved: boolean;
-  isMailAvailable: boolean;
+  mailStatus: 'checking' | 'opened' | 'unavailable';
 };
 
 type ReportSubmission = {
@@ -24,13 +24,9 @@ export function useReportSubmission(): ReportSubmission {
   const [submission, setSubmission] = useState<Submission>();
 
   async function saveReport(category: ReportCategory, text: string): Promise<boolean> {
+    const createdAt = clock.now().toISOString();
     try {
-      await repository.saveReport({
-        id: generateId(),
-        category,
-        text,
-        createdAt: clock.now().toISOString(),
-      });
+      await repository.saveReport({ id: generateId(), category, text, createdAt });
       return true;
     } catch {
       return false;
@@ -40,14 +36,16 @@ export function useReportSubmission(): ReportSubmission {
   async function submitReport(category: ReportCategory, text: string): Promise<void> {
     const mailBody = report.formatMailBody(report.categories[category], text);
     const outcome = { category, text, mailBody, isSaved: await saveReport(category, text) };
+    setSubmission({ ...outcome, mailStatus: 'checking' });
     try {
-      const isMailAvailable = await checkMailAvailability(mail);
-      // The outcome is set first because composeAsync may never settle.
-      setSubmission({ ...outcome, isMailAvailable });
-      if (isMailAvailable)
+      const isAvailable = await checkMailAvailability(mail);
+      // The status is set first because composeAsync may never settle.
+      setSubmission({ ...outcome, mailStatus: isAvailable ? 'opened' : 'unavailable' });
+      if (isAvailable) {
         await mail.composeAsync({ recipients: [], subject: report.mailSubject, body: mailBody });
+      }
     } catch {
-      setSubmission({ ...outcome, isMailAvailable: false });
+      setSubmission({ ...outcome, mailStatus: 'unavailable' });
     }
   }
 

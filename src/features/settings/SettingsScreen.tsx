@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import Mail from 'lucide-react-native/icons/mail';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScreenContainer } from '../../components/layout/ScreenContainer';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
@@ -16,18 +16,13 @@ import { ResetButton } from './components/ResetButton';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { settings, documents, report } = useStrings();
-  // As a key, this remounts the progress section after a reset, which reloads its totals.
-  const [resetCount, setResetCount] = useState(0);
 
   return (
     <ScreenContainer>
       <ScreenHeader title={settings.title} />
       <ScreenScrollView>
         <LevelSection />
-        <ProgressSection
-          key={resetCount}
-          onOpenPoemProgress={() => navigation.navigate('PoemProgress')}
-        />
+        <ProgressSection onOpenPoemProgress={() => navigation.navigate('PoemProgress')} />
         <Section title={settings.about}>
           <OutlinedCard>
             <LinkRow
@@ -48,7 +43,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             />
           </OutlinedCard>
         </Section>
-        <ResetButton onReset={() => setResetCount(resetCount + 1)} />
+        <ResetButton />
       </ScreenScrollView>
     </ScreenContainer>
   );

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { getPoemsByLevel } from '../../content/collection';
 import type { ScreenProps } from '../../navigation/types';
@@ -23,6 +23,9 @@ export function ShoreScreen({ navigation }: ScreenProps<'Shore'>): ReactElement 
     [navigation],
   );
 
+  // A new column count remounts the list at its top.
+  useEffect(() => scrollOffset.setValue(0), [columnCount, scrollOffset]);
+
   function openTask({ poemId, kind }: TodayTask): void {
     navigation.navigate('Recite', { poemId, isReview: kind === 'review' });
   }
@@ -39,6 +42,7 @@ export function ShoreScreen({ navigation }: ScreenProps<'Shore'>): ReactElement 
         numColumns={columnCount}
         initialNumToRender={visibleRowCount}
         windowSize={3}
+        maxToRenderPerBatch={3}
         showsVerticalScrollIndicator={false}
         onScroll={Animated.event([{ nativeEvent: { contentOffset: { y: scrollOffset } } }], {
           useNativeDriver: true,

@@ -9,7 +9,7 @@ const START_TIMEOUT_MS = 5000;
 /** Bounds an utterance whose end is never reported. Real speech is about three times faster. */
 const END_TIMEOUT_PER_CHARACTER_MS = 1500;
 
-type UtteranceListeners = {
+export type UtteranceListeners = {
   onHighlightChange(highlightIndex: number | null): void;
   /** Called exactly once. */
   onEnd(outcome: 'completed' | 'interrupted'): void;

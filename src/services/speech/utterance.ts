@@ -7,7 +7,7 @@ import {
 import type { Poem } from '../../content/types';
 
 /** `highlightIndex` identifies the line or option that a screen highlights during `text`. */
-export type SpeechSegment = { text: string; highlightIndex: number | null };
+type SpeechSegment = { text: string; highlightIndex: number | null };
 
 /** The segments of one call to the speech engine. */
 export type Utterance = SpeechSegment[];

@@ -9,11 +9,11 @@ import { useStrings } from '../../../services/ServicesContext';
 import { themeColors } from '../../../theme/colors';
 import { cardStyles, touchTargetSizes } from '../../../theme/tokens';
 
-export type OptionStatus = 'resting' | 'highlighted' | 'correct' | 'incorrect' | 'inactive';
+export type OptionStatus = 'default' | 'highlighted' | 'correct' | 'incorrect' | 'inactive';
 
 const STATUS_APPEARANCES: Record<OptionStatus, { motion: FeedbackMotionKind; textColor?: string }> =
   {
-    resting: { motion: 'none' },
+    default: { motion: 'none' },
     highlighted: { motion: 'none' },
     correct: { motion: 'pop', textColor: themeColors.correctText },
     incorrect: { motion: 'shake', textColor: themeColors.incorrectText },

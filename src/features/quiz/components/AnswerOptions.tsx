@@ -13,6 +13,7 @@ const GRID_ROWS = [
   [0, 1],
   [2, 3],
 ];
+const ROWS_BY_TYPE = { couplet: LIST_ROWS, blank: GRID_ROWS, author: GRID_ROWS };
 
 const OPTION_METRICS = {
   compact: { gap: 7, maxHeight: 310, maxSizes: { couplet: 24, blank: 46, author: 30 } },
@@ -36,7 +37,7 @@ export function AnswerOptions({
 }: Props): ReactElement {
   const { contentWidth, sizeClass } = useResponsiveMetrics();
   const { gap, maxHeight, maxSizes } = OPTION_METRICS[sizeClass];
-  const rows = question.type === 'couplet' ? LIST_ROWS : GRID_ROWS;
+  const rows = ROWS_BY_TYPE[question.type];
   const size = fitCharacterSize(
     Math.max(...question.options.map((option) => option.text.length)),
     contentWidth / rows[0].length - 2 * OPTION_PADDING,
@@ -45,7 +46,7 @@ export function AnswerOptions({
 
   function getStatus(optionIndex: number): OptionStatus {
     const option = question.options[optionIndex];
-    if (!answer) return optionIndex === spokenOptionIndex ? 'highlighted' : 'resting';
+    if (!answer) return optionIndex === spokenOptionIndex ? 'highlighted' : 'default';
     if (isCorrectOption(question, option)) return 'correct';
     return option.text === answer.chosen.text ? 'incorrect' : 'inactive';
   }

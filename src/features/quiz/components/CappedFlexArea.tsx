@@ -9,13 +9,13 @@ type Props = { flexGrow: number; maxHeight: number; gap?: number; children: Reac
  */
 export function CappedFlexArea({ flexGrow, maxHeight, gap, children }: Props): ReactElement {
   return (
-    <View style={[styles.share, { flexGrow }]}>
+    <View style={[styles.container, { flexGrow }]}>
       <View style={[styles.content, { maxHeight, gap }]}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  share: { justifyContent: 'center' },
+  container: { justifyContent: 'center' },
   content: { flexGrow: 1 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { stickerImages } from '../../../assets/stickers';
 import { AppText } from '../../../components/AppText';
-import { SpringLanding } from '../../../components/motion/SpringLanding';
+import { SpringScaleIn } from '../../../components/motion/SpringScaleIn';
 import { getStickerLine } from '../../../content/collection';
 import type { Sticker } from '../../../content/types';
 import { useStrings } from '../../../services/ServicesContext';
@@ -20,13 +20,13 @@ export function NewSticker({ sticker, isStacked = false }: Props): ReactElement 
 
   return (
     <View style={[styles.container, !isStacked && styles.row]}>
-      <SpringLanding>
+      <SpringScaleIn>
         <Image
           aria-hidden
           source={stickerImages[sticker.id].color}
           style={{ width: imageSize, height: imageSize }}
         />
-      </SpringLanding>
+      </SpringScaleIn>
       <View style={styles.texts}>
         <AppText variant="caption" color={themeColors.primary} isCentered={isStacked} isInFixedArea>
           {stickers.newSticker}

@@ -1,32 +1,29 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { OutlinedCard } from '../../../components/OutlinedCard';
 import { Section } from '../../../components/Section';
 import { isKnownByHeart } from '../../../domain/recitation';
-import { useServices, useStrings } from '../../../services/ServicesContext';
+import { useStrings } from '../../../services/ServicesContext';
 import { useProgressStore } from '../../../state/stores';
-import type { FinishedRoundTotals } from '../../../storage/ProgressRepository';
 import { themeColors } from '../../../theme/colors';
 import { formatAccuracy } from '../accuracy';
 import { LinkRow } from './LinkRow';
 
-const EMPTY_TOTALS = { roundCount: 0, correctCount: 0 };
-
 type Props = { onOpenPoemProgress(): void };
 
 export function ProgressSection({ onOpenPoemProgress }: Props): ReactElement {
-  const { repository } = useServices();
   const { settings, poemProgress } = useStrings();
   const readCount = useProgressStore((state) => state.readPoemIds.size);
   const recitations = useProgressStore((state) => state.recitations);
-  const [totals, setTotals] = useState<FinishedRoundTotals>();
+  const totals = useProgressStore((state) => state.roundTotals);
+  const loadRoundTotals = useProgressStore((state) => state.loadRoundTotals);
   const knownCount = [...recitations.values()].filter(isKnownByHeart).length;
 
   useEffect(() => {
-    repository.loadFinishedRoundTotals().then(setTotals, () => setTotals(EMPTY_TOTALS));
-  }, [repository]);
+    void loadRoundTotals();
+  }, [loadRoundTotals]);
 
   return (
     <Section title={settings.progress}>
@@ -34,7 +31,10 @@ export function ProgressSection({ onOpenPoemProgress }: Props): ReactElement {
         <View style={styles.statistics}>
           <Statistic label={settings.poemsRead} value={readCount} />
           <Statistic label={settings.roundsPlayed} value={totals?.roundCount} />
-          <Statistic label={settings.accuracy} value={totals && formatAccuracy(totals)} />
+          <Statistic
+            label={settings.accuracy}
+            value={totals ? formatAccuracy(totals) : undefined}
+          />
         </View>
         <LinkRow
           label={poemProgress.title}

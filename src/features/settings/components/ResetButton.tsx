@@ -7,9 +7,7 @@ import { SaveErrorNotice } from '../../../components/notices/SaveErrorNotice';
 import { useStrings } from '../../../services/ServicesContext';
 import { useProgressStore } from '../../../state/stores';
 
-type Props = { onReset(): void };
-
-export function ResetButton({ onReset }: Props): ReactElement {
+export function ResetButton(): ReactElement {
   const { reset } = useStrings();
   const resetProgress = useProgressStore((state) => state.resetProgress);
   const [status, setStatus] = useState<'idle' | 'confirming' | 'succeeded' | 'failed'>('idle');
@@ -18,7 +16,6 @@ export function ResetButton({ onReset }: Props): ReactElement {
     try {
       await resetProgress();
       setStatus('succeeded');
-      onReset();
     } catch {
       setStatus('failed');
     }

@@ -76,20 +76,20 @@ export function traceFibres(
   random: RandomSource,
 ): string {
   return repeatMark(count, () => {
-    const centre = {
+    const center = {
       x: getRandomNumber(FIBRE_RADIUS, width - FIBRE_RADIUS, random),
       y: getRandomNumber(FIBRE_RADIUS, height - FIBRE_RADIUS, random),
     };
-    const start = jitterPoint(centre, FIBRE_RADIUS, random);
+    const start = jitterPoint(center, FIBRE_RADIUS, random);
     return traceCurve(
       start,
-      jitterPoint(centre, FIBRE_RADIUS / 2, random),
-      interpolatePoint(start, centre, 2),
+      jitterPoint(center, FIBRE_RADIUS / 2, random),
+      interpolatePoint(start, center, 2),
     );
   });
 }
 
-/** Five round petals that reach `radius` from the centre. */
+/** Five round petals that reach `radius` from the center. */
 export function traceRosette(x: number, y: number, radius: number): string {
   return repeatMark(PETAL_COUNT, (index) => {
     const angle = (index / PETAL_COUNT) * 2 * Math.PI;

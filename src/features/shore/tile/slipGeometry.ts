@@ -13,8 +13,6 @@ const VARIANT_COUNT = 3;
 const DECKLE_AMPLITUDES = [0.6, 0.5, 0.45, 0.55, 0.7];
 const BORDER_AMPLITUDES = [0.4, 0.4, 0.3];
 
-const geometryCache = new Map<number, SlipGeometry>();
-
 /** Returns the four edges, clockwise from the top, of a rectangle `inset` from the slip's bounds. */
 function createEdges(inset: number, amplitudes: number[], random: RandomSource): Point[][] {
   const right = SLIP_SIZE.width - inset;
@@ -50,10 +48,9 @@ function createSlipGeometry(seed: number): SlipGeometry {
   };
 }
 
+const VARIANTS = Array.from({ length: VARIANT_COUNT }, (_, seed) => createSlipGeometry(seed));
+
 /** Returns one of a few shared variants. Consecutive values of `index` give different variants. */
 export function getSlipGeometry(index: number): SlipGeometry {
-  const variantIndex = index % VARIANT_COUNT;
-  const geometry = geometryCache.get(variantIndex) ?? createSlipGeometry(variantIndex);
-  geometryCache.set(variantIndex, geometry);
-  return geometry;
+  return VARIANTS[index % VARIANT_COUNT];
 }

@@ -26,7 +26,7 @@ const SIZES = {
     titleSize: 26,
     textVariant: 'caption',
     badgeSize: 25,
-    bylineWidth: 70,
+    bylineWidth: 72,
   },
   large: { tilePadding: 16, titleSize: 36, textVariant: 'caption', badgeSize: 32, bylineWidth: 92 },
 } as const;

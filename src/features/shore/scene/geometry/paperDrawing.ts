@@ -4,7 +4,7 @@ import { createLine, type PathLayer } from '../../drawing/pathLayer';
 import { sceneColors } from '../scenePalette';
 
 /** A square of `size` points that repeats across the window. */
-export type PaperPattern = { id: string; size: number; layers: PathLayer[] };
+type PaperPattern = { id: string; size: number; layers: PathLayer[] };
 
 const SEED = 29;
 // The sizes are coprime, so the two patterns never repeat together.

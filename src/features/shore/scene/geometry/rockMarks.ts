@@ -57,13 +57,13 @@ export function traceCreaseShadows({ creases, direction }: Flank): string {
 
 /** Texture strokes (皴): copies of short parts of the ridge, moved into the mountain. */
 export function traceTextureStrokes({ ridge }: Flank, count: number, random: RandomSource): string {
-  const baseCentre = { x: ridge[0].x, y: ridge[ridge.length - 1].y };
+  const baseCenter = { x: ridge[0].x, y: ridge[ridge.length - 1].y };
   return repeatMark(count, () => {
     const startIndex = Math.floor(random() * (ridge.length - 6));
     const depth = getRandomNumber(0.04, 0.5, random);
     const points = [ridge[startIndex], ridge[startIndex + 2], ridge[startIndex + 4]];
     return tracePolyline(
-      points.map((point, index) => interpolatePoint(point, baseCentre, depth + index * 0.05)),
+      points.map((point, index) => interpolatePoint(point, baseCenter, depth + index * 0.05)),
     );
   });
 }
@@ -88,19 +88,19 @@ export function traceDabs(
 }
 
 export function traceMossDots({ ridge }: Flank, random: RandomSource): string {
-  const centre = offsetPoint(selectUpperPoint(ridge, random), 0, 1);
-  return repeatMark(4, () => traceDot(jitterPoint(centre, 3.2, random)));
+  const center = offsetPoint(selectUpperPoint(ridge, random), 0, 1);
+  return repeatMark(4, () => traceDot(jitterPoint(center, 3.2, random)));
 }
 
 export function tracePine({ ridge }: Flank, pineIndex: number, random: RandomSource): string {
   const root = offsetPoint(ridge[PINE_RIDGE_INDICES[pineIndex]], 0, 2);
   const tip = offsetPoint(root, getJitter(1.5, random), -getRandomNumber(9, 17, random));
   const tiers = repeatMark(PINE_TIER_COUNT, (index) => {
-    const centre = interpolatePoint(tip, root, 0.2 + index * 0.17);
+    const center = interpolatePoint(tip, root, 0.2 + index * 0.17);
     const radius = 1.8 + index * 0.9 + random();
     return traceTaperedStroke(
-      offsetPoint(centre, -radius, random()),
-      offsetPoint(centre, radius, random()),
+      offsetPoint(center, -radius, random()),
+      offsetPoint(center, radius, random()),
       1.5,
       1.6,
     );

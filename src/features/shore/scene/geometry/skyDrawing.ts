@@ -17,14 +17,14 @@ const BRIGHT_STARS = [
   { x: 122, y: 52 },
 ];
 
-function traceBrightStar(centre: Point, random: RandomSource): string {
+function traceBrightStar(center: Point, random: RandomSource): string {
   const radius = getRandomNumber(2.6, 4.4, random);
   return (
     traceTaperedStroke(
-      offsetPoint(centre, 0, -radius * 1.3),
-      offsetPoint(centre, 0, radius * 1.3),
+      offsetPoint(center, 0, -radius * 1.3),
+      offsetPoint(center, 0, radius * 1.3),
       1.1,
-    ) + traceTaperedStroke(offsetPoint(centre, -radius, 0), offsetPoint(centre, radius, 0), 1.1)
+    ) + traceTaperedStroke(offsetPoint(center, -radius, 0), offsetPoint(center, radius, 0), 1.1)
   );
 }
 

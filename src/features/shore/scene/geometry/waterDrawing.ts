@@ -13,32 +13,32 @@ const SEED = 17;
 const MOON_RIPPLE_COUNT = 22;
 const PEAK_RIPPLE_COUNT = 8;
 
-function traceRipple(centre: Point, length: number, width: number, random: RandomSource): string {
-  const start = offsetPoint(centre, -length / 2, 0);
-  const end = offsetPoint(centre, length / 2, getJitter(0.5, random));
+function traceRipple(center: Point, length: number, width: number, random: RandomSource): string {
+  const start = offsetPoint(center, -length / 2, 0);
+  const end = offsetPoint(center, length / 2, getJitter(0.5, random));
   return traceTaperedStroke(start, end, width, getJitter(width, random));
 }
 
 function traceMoonReflection(spread: number, random: RandomSource): string {
   return repeatMark(MOON_RIPPLE_COUNT, (index) => {
     const proximity = ((index + random()) / MOON_RIPPLE_COUNT) ** 1.4;
-    const centre = {
+    const center = {
       x: MOON.x + getJitter(spread * (0.3 + proximity), random),
       y: HORIZON_Y + 4 + proximity * 84,
     };
     const length = getRandomNumber(10, 30, random) * (0.8 + proximity * 0.6);
-    return traceRipple(centre, length, 0.8 + proximity * 1.3, random);
+    return traceRipple(center, length, 0.8 + proximity * 1.3, random);
   });
 }
 
 function tracePeakReflection(peak: Peak, random: RandomSource): string {
   return repeatMark(PEAK_RIPPLE_COUNT, (index) => {
     const fraction = index / PEAK_RIPPLE_COUNT;
-    const centre = {
+    const center = {
       x: peak.x + getJitter(8, random),
       y: mountainRanges.near.baseY + fraction * peak.height * 0.5,
     };
-    return traceRipple(centre, peak.halfWidth * 2.2 * (1 - fraction), 2.6, random);
+    return traceRipple(center, peak.halfWidth * 2.2 * (1 - fraction), 2.6, random);
   });
 }
 
@@ -54,9 +54,9 @@ export function drawWater(halfWidth: number): PathLayer[] {
 
   function traceRipples(): string {
     return repeatMark(Math.round(halfWidth / 6), () => {
-      const centre = createPoint();
-      const size = 0.5 + (centre.y - HORIZON_Y) / 110;
-      return traceRipple(centre, getRandomNumber(16, 48, random) * size, size, random);
+      const center = createPoint();
+      const size = 0.5 + (center.y - HORIZON_Y) / 110;
+      return traceRipple(center, getRandomNumber(16, 48, random) * size, size, random);
     });
   }
 

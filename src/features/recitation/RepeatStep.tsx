@@ -11,8 +11,10 @@ import { useVisibleEffect } from '../../state/useVisibleEffect';
 import { StepFooter } from './StepFooter';
 import { stepIcons, type StepProps } from './steps';
 
+type Props = StepProps & { onLineChange(): void };
+
 /** Speaks one line and waits until the child asks for the next. */
-export function EchoStep({ poem, player, onStepChange }: StepProps): ReactElement {
+export function RepeatStep({ poem, player, onStepChange, onLineChange }: Props): ReactElement {
   const { recite } = useStrings();
   const { startSpeech, isVoiceMissing } = player;
   const [currentLineIndex, setCurrentLineIndex] = useState(0);
@@ -23,12 +25,17 @@ export function EchoStep({ poem, player, onStepChange }: StepProps): ReactElemen
   );
   useVisibleEffect(speakCurrentLine);
 
+  function selectLine(lineIndex: number): void {
+    setCurrentLineIndex(lineIndex);
+    onLineChange();
+  }
+
   const nextAction =
     currentLineIndex < poem.lines.length - 1
       ? {
           label: recite.nextLine,
           icon: ArrowDown,
-          onPress: () => setCurrentLineIndex(currentLineIndex + 1),
+          onPress: () => selectLine(currentLineIndex + 1),
         }
       : { label: recite.steps.half, icon: stepIcons.half, onPress: () => onStepChange('half') };
 
@@ -43,15 +50,13 @@ export function EchoStep({ poem, player, onStepChange }: StepProps): ReactElemen
             lineIndex={lineIndex}
             isHighlighted={lineIndex === currentLineIndex}
             onPress={
-              lineIndex === currentLineIndex
-                ? speakCurrentLine
-                : () => setCurrentLineIndex(lineIndex)
+              lineIndex === currentLineIndex ? speakCurrentLine : () => selectLine(lineIndex)
             }
           />
         )}
       />
       <StepFooter
-        instruction={isVoiceMissing ? recite.silentEchoInstruction : recite.instructions.echo}
+        instruction={isVoiceMissing ? recite.silentRepeatInstruction : recite.instructions.repeat}
         isVoiceMissing={isVoiceMissing}
       >
         <ButtonRow>

@@ -5,7 +5,7 @@ import { useEntranceProgress } from './useEntranceProgress';
 type Props = { children: ReactNode };
 
 /** Scales `children` down onto the page with a spring, as a sticker or a seal is pressed on. */
-export function SpringLanding({ children }: Props): ReactElement {
+export function SpringScaleIn({ children }: Props): ReactElement {
   const { progress } = useEntranceProgress('spring');
   const opacity = progress.interpolate({
     inputRange: [0, 0.4],

@@ -23,15 +23,14 @@ import { paintStoneSteps } from '../subjects/landscape/stoneSteps';
 import { paintBambooStand } from '../subjects/plants/bambooStand';
 import { paintTallGrass } from '../subjects/plants/grass';
 import { paintMistBank } from '../subjects/sky/mist';
+import { paintSkyGlow } from '../subjects/sky/sun';
 import { paintAutumnGrove } from '../subjects/trees/autumnGrove';
-import { paintBranches } from '../subjects/trees/bark';
-import { paintMaple } from '../subjects/trees/maple';
+import { paintMaple, paintMapleBough } from '../subjects/trees/maple';
 import { paintMapleLeaf } from '../subjects/trees/mapleLeaf';
 import { paintGradedWash } from '../techniques/gradedWash';
-import { paintInHaze } from '../techniques/haze';
 
 const AMBER = mixPigments(GAMBOGE, OCHRE, 0.55);
-const DUSK_VIOLET = mixPigments(mixPigments(INDIGO, INK, 0.3), ROUGE, 0.22);
+const DUSK_VIOLET = mixPigments(mixPigments(INDIGO, INK, 0.1), ROUGE, 0.2);
 const SLOPE: MountainPalette = {
   base: AMBER,
   slope: mixPigments(AMBER, MALACHITE, 0.3),
@@ -42,37 +41,51 @@ const MOSSY_ROCK: MountainPalette = {
   slope: mixPigments(SAP_GREEN, INK, 0.12),
   summit: mixPigments(SAP_GREEN, GAMBOGE, 0.25),
 };
+const DARK_MOSS = mixPigments(mixPigments(SAP_GREEN, AMBER, 0.45), INK, 0.2);
 
 const STONE_PATH = '420,1758 440,1810 350,1890 340,1980 430,2110 490,2280 560,2560';
 /** x, y, scale and density. */
 const FALLING_LEAVES = [
-  [1126, 700, 0.8, 0.16],
-  [1120, 1010, 0.7, 0.16],
-  [584, 1962, 0.5, 0.9],
+  [1144, 830, 0.5, 0.7],
+  [1142, 1120, 0.45, 0.7],
+  [560, 1982, 0.5, 0.9],
   [420, 2150, 0.5, 0.9],
   [560, 2330, 0.6, 0.9],
+  [900, 2216, 0.4, 0.8],
+  [130, 2420, 0.66, 0.8],
+  [210, 2456, 0.56, 0.6],
+  [330, 2490, 0.74, 0.9],
+  [770, 2470, 0.72, 0.9],
+  [850, 2430, 0.54, 0.6],
+  [1040, 2400, 0.6, 0.8],
 ];
-const BOUGH_LEAVES = '1110,170 1060,300 1146,340  950,330 860,250 780,350 1134,480';
 const FAR_RIDGES: readonly FarRidge[] = [
+  ['-90,1080 10,1010 70,1060 120,1200 190,1250 260,1400 400,1520', 1540, 0.085],
   ['560,1560 720,1350 800,1330 900,1170 970,1150 1060,1290 1260,1400', 1580, 0.085],
-  ['60,1760 230,1560 320,1520 410,1410 460,1384 530,1440 590,1446 670,1540 860,1740', 1780, 0.11],
+  [
+    '-90,1800 80,1640 230,1560 320,1520 410,1410 460,1384 530,1440 590,1446 670,1560 860,1800',
+    1900,
+    0.13,
+  ],
+  ['700,1900 860,1700 980,1640 1060,1560 1130,1570 1260,1480', 2000, 0.13],
+  ['520,2140 660,2050 780,1990 880,2010 1000,1950 1120,1990 1260,1960', 2260, 0.24],
 ];
 
 function paintDistance(sheet: Sheet): void {
+  paintSkyGlow(sheet, { x: 820, y: 1640, radius: 300, pigment: AMBER, density: 0.14 }, 0.7);
   paintFarRidges(sheet, FAR_RIDGES, DUSK_VIOLET);
-  paintAutumnGrove(sheet, '1150,2130 1070,2160 900,2170', 1.5, 0.4);
+  paintAutumnGrove(sheet, '1150,2150 1090,2170 916,2186', 0.95, 0.6);
   paintMountain(
     sheet,
-    '-60,1930 120,1840 260,1776 400,1750 500,1800 570,1910 700,2060',
-    2100,
-    0.42,
+    '40,2120 170,1950 270,1800 400,1750 500,1800 570,1910 700,2060',
+    2160,
+    0.55,
     SLOPE,
   );
   paintAutumnGrove(sheet, '322,1770 480,1776', 0.5, 0.9);
   paintCottage(transformSheet(sheet, { x: 400, y: 1756, scale: 0.34 }), 170, 105);
   paintMistBank(sheet, { x: 540, y: 1780, radiusX: 120, radiusY: 30 });
-  paintMistBank(sheet, { x: 230, y: 1800, radiusX: 190, radiusY: 44 });
-  paintMistBank(sheet, { x: 50, y: 1910, radiusX: 190, radiusY: 140 });
+  paintMistBank(sheet, { x: 270, y: 1800, radiusX: 130, radiusY: 44 });
 }
 
 function paintPath(sheet: Sheet): void {
@@ -88,9 +101,9 @@ function paintPath(sheet: Sheet): void {
     streak: 0,
     granulation: 0.03,
   });
-  paintAutumnGrove(sheet, '290,1880 240,1910 190,1960 260,1975', 0.7, 0.95);
+  paintAutumnGrove(sheet, '296,1880 270,1985', 0.7, 0.95);
   paintStoneSteps(sheet, STONE_PATH, 0.2, 1.75);
-  paintAutumnGrove(sheet, '470,1960 510,2030 170,2130 250,2170', 0.9, 0.95);
+  paintAutumnGrove(sheet, '470,1960 510,2030 290,2190', 0.9, 0.95);
 }
 
 function paintRocks(sheet: Sheet): void {
@@ -111,8 +124,8 @@ function paintRocks(sheet: Sheet): void {
   for (const [x, y] of parsePoints('20,2440 150,2510 930,2500 1130,2440')) {
     paintDot(sheet, x, y, 220, {
       aspect: 0.55,
-      pigment: mixPigments(MOSSY_ROCK.slope, AMBER, 0.4),
-      density: 0.5,
+      pigment: DARK_MOSS,
+      density: 0.66,
       opacity: 0.95,
       bleed: 30,
       softness: 1,
@@ -156,25 +169,6 @@ function paintFallingLeaves(sheet: Sheet): void {
   }
 }
 
-function paintOverhangingBough(sheet: Sheet): void {
-  const { random } = sheet;
-  paintBranches(sheet, [
-    ['1200,110 1080,200 930,250 780,346', 18],
-    ['1180,130 1146,350 1136,476', 8],
-    ['1080,200 1060,296', 5],
-    ['980,234 952,326', 5],
-  ]);
-  for (const [x, y] of parsePoints(BOUGH_LEAVES)) {
-    const leaf = transformSheet(sheet, {
-      x,
-      y,
-      scale: random(0.9, 1.15),
-      rotation: random(3, 4.4),
-    });
-    paintMapleLeaf(leaf, mixPigments(VERMILION, ORANGE, random(0, 0.9)), random(0.6, 0.95));
-  }
-}
-
 function paintAutumnWoods(sheet: Sheet): void {
   paintGradedWash(sheet, -20, 800, OCHRE, 0.13);
   paintGradedWash(sheet, 2560, 1600, AMBER, 0.16);
@@ -184,9 +178,9 @@ function paintAutumnWoods(sheet: Sheet): void {
   paintBambooStand(transformSheet(sheet, { seed: 5 }));
   paintRocks(transformSheet(sheet, { seed: 6 }));
   paintLateLight(transformSheet(sheet, { seed: 2 }));
-  paintDeer(transformSheet(sheet, { x: 766, y: 2196, scale: 1.04, seed: 7 }));
+  paintDeer(transformSheet(sheet, { x: 776, y: 2216, scale: 1, seed: 7 }));
   paintFallingLeaves(transformSheet(sheet, { seed: 8 }));
-  paintInHaze(transformSheet(sheet, { seed: 9 }), ORANGE, 0.21, paintOverhangingBough);
+  paintMapleBough(transformSheet(sheet, { seed: 9 }));
 }
 
 export const artwork = defineBackdrop({ paint: paintAutumnWoods });

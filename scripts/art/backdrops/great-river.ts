@@ -127,7 +127,7 @@ function paintRiverbanks(sheet: Sheet): void {
 
 function paintFishingBoat(sheet: Sheet): void {
   paintRiverJunk(sheet, OCHRE, (deck) =>
-    paintBoatman(transformSheet(deck, { x: -100, y: -12, scale: 0.68 })),
+    paintBoatman(transformSheet(deck, { x: -98, y: -12, scale: 0.68, isMirrored: true })),
   );
   paintJunkWake(sheet, RIVER_BLUE);
 }

@@ -1,5 +1,5 @@
 import { defineBackdrop } from '../engine/backdrop';
-import { LEAF_PRESSURE, paintDot, paintStroke } from '../engine/brush';
+import { LEAF_PRESSURE, paintDot, paintStroke, paintWash } from '../engine/brush';
 import {
   GAMBOGE,
   INDIGO,
@@ -25,10 +25,12 @@ import { paintHighSun } from '../subjects/sky/sun';
 import { paintReflection } from '../subjects/water/reflection';
 import { paintRippleRings } from '../subjects/water/rippleRings';
 import { paintGradedWash } from '../techniques/gradedWash';
+import { WHITE_FILL } from '../techniques/markStyles';
 
 const HILL_GREEN = mixPigments(INDIGO, MALACHITE, 0.5);
 const LAKE_GREEN = mixPigments(MALACHITE, SAP_GREEN, 0.15);
 const SUN_GOLD = mixPigments(GAMBOGE, ORANGE, 0.45);
+const GOOSE_WATERLINE = '-230,-26 -160,-14 -90,-12 -20,0 60,-6 140,-8 250,-30';
 const WATERLINE = {
   pigment: MALACHITE,
   density: 0.42,
@@ -113,14 +115,26 @@ function paintBoat(sheet: Sheet): void {
 
 function paintGooseAndDuckling(sheet: Sheet): void {
   const goose = transformSheet(sheet, { x: 710, y: 2116, scale: 0.92, seed: 6 });
-  paintRippleRings(goose, 18, 0.5);
   paintGoose(goose, { legs: 'paddling', headRotation: 0.5 });
-  paintStroke(goose, '-226,-14 -130,16 -20,32 90,22 226,-16', {
-    ...WATERLINE,
-    width: 34,
-    density: 0.27,
-    opacity: 0.55,
+  // A translucent layer of water covers the belly and the feet.
+  paintWash(goose, `${GOOSE_WATERLINE} 240,90 0,140 -220,90`, {
+    pigment: MALACHITE,
+    density: 0.19,
+    opacity: 0.62,
+    rim: 0,
+    halo: 0,
+    mottle: 0.2,
   });
+  paintRippleRings(goose, 18, 0.5);
+  for (const ripple of [GOOSE_WATERLINE, '-70,66 20,76 110,68 200,44']) {
+    paintStroke(goose, ripple, {
+      ...WHITE_FILL,
+      width: 8,
+      opacity: 0.85,
+      pressure: LEAF_PRESSURE,
+      dryness: 0.2,
+    });
+  }
 
   const duckling = transformSheet(sheet, { x: 1040, y: 2140, scale: 0.95, seed: 7 });
   paintRippleRings(transformSheet(duckling, { scale: 0.36 }), 6, 0.7);

@@ -10,42 +10,32 @@ import { paintNightHill } from '../subjects/landscape/nightHill';
 import { paintMoonlitRock } from '../subjects/landscape/rock';
 import { paintStandingPoet } from '../subjects/people/poet';
 import { paintShoreReeds } from '../subjects/plants/shoreReeds';
-import { paintCloudBank, type CloudBank } from '../subjects/sky/cloudBank';
-import { paintMistBand } from '../subjects/sky/mist';
 import { paintFullMoon } from '../subjects/sky/moon';
-import {
-  paintDeepWash,
-  paintPaleSky,
-  paintScatteredStars,
-  paintStars,
-} from '../subjects/sky/nightSky';
+import { paintNightCloud, paintNightSky } from '../subjects/sky/nightSky';
 import { paintOsmanthusFlorets, paintOsmanthusTree } from '../subjects/trees/osmanthusTree';
-import { paintLightReflection, paintNightRipples } from '../subjects/water/nightWater';
-import { paintGradedWash } from '../techniques/gradedWash';
+import { paintLightReflection, paintNightWater } from '../subjects/water/nightWater';
 import { paintGroundShadow } from '../techniques/groundShadow';
+import { paintWithNightGlaze } from '../techniques/nightGlaze';
 
-const SKY_BLUE = createPigment(84, 120, 216);
+const SKY_BLUE = createPigment(68, 103, 210);
 const MIDNIGHT_BLUE = createPigment(62, 90, 150);
-const HILL_BLUE = createPigment(66, 96, 146);
-const NIGHT_GREEN = createPigment(62, 106, 134);
+const HILL_BLUE = createPigment(62, 88, 140);
+const NIGHT_GREEN = createPigment(66, 98, 126);
 
-const CENTER_HILL = '140,2010 290,1940 370,1956 460,1974 560,1958 630,1964 800,2020';
-const RIGHT_HILL =
-  '560,2060 680,1990 780,1950 850,1880 920,1800 990,1730 1050,1740 1130,1690 1260,1720';
-const LEFT_HILL = '-90,1880 40,1870 140,1930 230,1950 320,2020 440,2070';
-const STAR_POSITIONS = '690,1846 770,1830 634,1890 960,370 1110,520 1120,700 1130,900 640,360';
+const CENTER_HILL = '140,2020 290,1950 370,1966 460,1990 560,1962 630,1972 760,2010 900,2040';
+const RIGHT_HILL = '500,2090 640,2030 780,2020 860,1980 930,1920 1050,1920 1260,1900';
+const LEFT_HILL = '-90,1970 40,1950 140,1990 230,2000 320,2040 440,2080';
+const MOON = { x: 450, y: 1672 };
+const HIGH_CLOUDS = [
+  '-120,250 120,226 300,240 520,214',
+  '-60,290 140,280 340,286',
+  '1260,200 1060,216 860,204',
+];
+const MOON_CLOUDS = ['440,1790 600,1768 760,1772 900,1746', '520,1826 360,1832 180,1808'];
 const POET_SHADOW = '680,2190 790,2200 920,2226';
 const NEAR_BANK =
   '1260,2080 900,2090 720,2116 600,2150 548,2196 620,2250 700,2300 690,2370 800,2460 900,2580 1260,2580';
 const FAR_BANK = '-80,2080 110,2096 250,2126 320,2170 260,2226 150,2270 110,2330 -80,2400';
-/** The last three hide the upper edge of the deep wash. */
-const CLOUD_BANKS: readonly CloudBank[] = [
-  { centerline: '1240,1250 1040,1280 820,1300', radius: [80, 54, 8] },
-  { centerline: '-40,290 240,266 560,290', radius: [10, 44, 84, 40, 8] },
-  { centerline: '240,1660 440,1626 640,1646 820,1670', radius: [50, 74, 70, 50] },
-  { centerline: '1240,1570 1040,1640 890,1710 770,1756 660,1772', radius: [150, 130, 80, 34, 8] },
-  { centerline: '-70,1590 90,1660 190,1730 300,1766', radius: [160, 130, 56, 8] },
-];
 /** x, y and scale. */
 const ROCKS = [
   [296, 2180, 0.6],
@@ -63,33 +53,28 @@ const REEDS = [
 ];
 
 function paintSky(sheet: Sheet): void {
-  paintPaleSky(sheet, SKY_BLUE, 0.28);
-  paintDeepWash(sheet, {
-    pigment: MIDNIGHT_BLUE,
-    density: 0.74,
-    startY: [1740, 1700, 1668, 1680, 1700, 1680],
-    transitionHeight: 70,
+  paintNightSky(sheet, {
+    pigment: SKY_BLUE,
+    density: 0.23,
+    halo: { ...MOON, radius: 220, intensity: 0.8 },
   });
-  paintScatteredStars(sheet, 48);
-  paintGradedWash(sheet, -20, 520, MIDNIGHT_BLUE, 0.04);
-  paintStars(sheet, STAR_POSITIONS);
-  for (const bank of CLOUD_BANKS) paintCloudBank(sheet, bank, SKY_BLUE);
-  paintFullMoon(transformSheet(sheet, { x: 462, y: 1862, scale: 1.22 }));
+  paintFullMoon(transformSheet(sheet, { ...MOON, scale: 1.3 }));
+  for (const path of HIGH_CLOUDS) paintNightCloud(sheet, path, 'diffuse', MIDNIGHT_BLUE);
+  for (const path of MOON_CLOUDS) paintNightCloud(sheet, path, 'dense', MIDNIGHT_BLUE);
   paintDistantBird(
-    transformSheet(sheet, { x: 412, y: 1892, scale: 0.8, rotation: -0.35, seed: 3 }),
+    transformSheet(sheet, { x: 396, y: 1742, scale: 0.7, rotation: -0.35, seed: 3 }),
   );
   paintDistantBird(
-    transformSheet(sheet, { x: 508, y: 1820, scale: 0.6, rotation: -0.45, seed: 8 }),
+    transformSheet(sheet, { x: 496, y: 1712, scale: 0.55, rotation: -0.45, seed: 8 }),
   );
 }
 
 function paintValley(sheet: Sheet): void {
-  paintNightHill(sheet, CENTER_HILL, 2080, 1.4, HILL_BLUE);
-  paintNightHill(sheet, RIGHT_HILL, 2130, 1.35, HILL_BLUE);
-  paintNightHill(sheet, LEFT_HILL, 2110, 1.4, HILL_BLUE);
-  paintMistBand(sheet, '-100,2070 300,2056 620,2062 1000,2050', 70, SKY_BLUE);
-  paintNightRipples(sheet, 2100, MIDNIGHT_BLUE);
-  paintLightReflection(transformSheet(sheet, { x: 440, y: 2096 }), 160, 400, GAMBOGE, 0.24);
+  paintNightHill(sheet, CENTER_HILL, 2170, 1.2, HILL_BLUE);
+  paintNightHill(sheet, RIGHT_HILL, 2220, 1.6, HILL_BLUE);
+  paintNightHill(sheet, LEFT_HILL, 2200, 1.4, HILL_BLUE);
+  paintNightWater(sheet, 2072, MIDNIGHT_BLUE);
+  paintLightReflection(transformSheet(sheet, { x: 440, y: 2084 }), 160, 400, GAMBOGE, 0.24);
 }
 
 function paintMoonlight(sheet: Sheet, mask: Mask): void {
@@ -97,7 +82,7 @@ function paintMoonlight(sheet: Sheet, mask: Mask): void {
     aspect: 0.26,
     pigment: SKY_BLUE,
     density: 0.04,
-    opacity: 0.93,
+    opacity: 0.84,
     bleed: 22,
     softness: 1,
     jitter: 0.05,
@@ -119,11 +104,13 @@ function paintMoonlight(sheet: Sheet, mask: Mask): void {
 }
 
 function paintGarden(sheet: Sheet): void {
-  paintLowBank(sheet, FAR_BANK, NIGHT_GREEN, 0.85);
-  paintMoonlight(sheet, paintLowBank(sheet, NEAR_BANK, NIGHT_GREEN, 0.85));
+  paintLowBank(sheet, FAR_BANK, NIGHT_GREEN, 1.3);
+  paintMoonlight(sheet, paintLowBank(sheet, NEAR_BANK, NIGHT_GREEN, 1.3));
   for (const [x, y, scale] of ROCKS) paintMoonlitRock(transformSheet(sheet, { x, y, scale }));
-  paintLamplitHouse(transformSheet(sheet, { x: 918, y: 2128, seed: 4 }));
-  paintOsmanthusTree(transformSheet(sheet, { x: 76, y: 2176, scale: 1.04, seed: 5 }));
+  paintWithNightGlaze(sheet, MIDNIGHT_BLUE, 0.4, (layer) => {
+    paintLamplitHouse(transformSheet(layer, { x: 918, y: 2128, seed: 4 }));
+    paintOsmanthusTree(transformSheet(layer, { x: 76, y: 2176, scale: 1.04, seed: 5 }));
+  });
   paintMoonlitRock(transformSheet(sheet, { x: 60, y: 2190, scale: 0.8 }));
   for (const [x, y, scale] of REEDS) {
     paintShoreReeds(transformSheet(sheet, { x, y, scale }), NIGHT_GREEN, 1.6);

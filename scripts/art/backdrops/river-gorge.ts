@@ -136,7 +136,7 @@ function paintGibbonOnPine(sheet: Sheet): void {
 function paintBoat(sheet: Sheet): void {
   paintReflection(sheet, -10, 52, 110, 70, VERMILION, 0.2);
   paintRiverJunk(sheet, mixPigments(VERMILION, ORANGE, 0.15), (deck) => {
-    paintBoatman(transformSheet(deck, { x: -102, y: -14, scale: 0.72 }));
+    paintBoatman(transformSheet(deck, { x: -98, y: -13, scale: 0.76, isMirrored: true }));
     paintStandingPoet(transformSheet(deck, { x: 90, y: -7, scale: 0.38, isMirrored: true }));
   });
   paintJunkWake(sheet, DARK_JADE);

@@ -1,26 +1,17 @@
 import { defineBackdrop } from '../engine/backdrop';
-import { LEAF_PRESSURE, paintDot, paintStroke } from '../engine/brush';
-import {
-  BLUE_INK,
-  GAMBOGE,
-  INDIGO,
-  ORANGE,
-  ROUGE,
-  SAP_GREEN,
-  mixPigments,
-} from '../engine/pigments';
+import { paintDot, paintStroke } from '../engine/brush';
+import { INDIGO, ORANGE, ROUGE, mixPigments } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { parsePoints } from '../engine/spline';
 import { BLUETAIL_PLUMAGE, paintSongbird } from '../subjects/birds/songbird';
 import { paintInn } from '../subjects/buildings/inn';
 import { paintFarRidges, type FarRidge } from '../subjects/landscape/farRidge';
-import { paintGrassTuft } from '../subjects/plants/grass';
-import { paintRain, paintRaindrop, paintRaindropRings } from '../subjects/sky/rain';
+import { paintWetCourtyard } from '../subjects/landscape/wetCourtyard';
+import { paintRain, paintRaindrop } from '../subjects/sky/rain';
 import { paintSkyGlow } from '../subjects/sky/sun';
 import { PEACH_PINK } from '../subjects/trees/peachBlossom';
 import { paintPeachBranch, type PeachBranch } from '../subjects/trees/peachBranch';
 import { paintWeepingWillow } from '../subjects/trees/weepingWillow';
-import { paintReflection } from '../subjects/water/reflection';
 import { paintGradedWash } from '../techniques/gradedWash';
 
 const RAIN_VIOLET = mixPigments(INDIGO, ROUGE, 0.22);
@@ -47,6 +38,7 @@ const OVERHANG: PeachBranch = {
 const FAR_RIDGES: readonly FarRidge[] = [
   ['-90,1480 80,1380 200,1430 330,1410 480,1540 700,1640', 1660, 0.11],
   ['60,1800 240,1660 360,1670 500,1590 620,1640 820,1780', 1830, 0.12],
+  ['720,1760 860,1560 950,1520 1040,1360 1120,1330 1260,1420', 1860, 0.11],
 ];
 
 function paintSky(sheet: Sheet): void {
@@ -64,42 +56,6 @@ function paintSky(sheet: Sheet): void {
   }
   paintSkyGlow(sheet, { x: 380, y: 1760, radius: 520, pigment: DAWN_PINK, density: 0.1 }, 0.5);
   paintFarRidges(sheet, FAR_RIDGES, RAIN_VIOLET);
-}
-
-function paintCourtyard(sheet: Sheet): void {
-  const { random } = sheet;
-  paintGradedWash(sheet, 2560, 1800, mixPigments(RAIN_VIOLET, INDIGO, 0.4), 0.22);
-  for (const lawn of ['1240,2110 860,2116 440,2104', '1260,2450 1060,2490 820,2540']) {
-    paintStroke(sheet, lawn, {
-      width: 80,
-      pigment: SAP_GREEN,
-      tipPigment: mixPigments(SAP_GREEN, BLUE_INK, 0.4),
-      density: 0.3,
-      side: -0.4,
-      bleed: 12,
-      softness: 0.65,
-      mottle: 0.7,
-      roughness: 6,
-    });
-  }
-  for (const [x, y] of parsePoints('470,2190 690,2206 200,2290 620,2340 330,2476')) {
-    const puddle = transformSheet(sheet, { x, y, scale: random(0.9, 1.4) });
-    paintStroke(puddle, '-170,4 -60,-2 60,4 170,-2', {
-      width: 54,
-      pigment: RAIN_VIOLET,
-      density: 0.09,
-      pressure: LEAF_PRESSURE,
-      dryness: [0, 0.4],
-      bleed: 6,
-      softness: 0.45,
-      roughness: 4,
-    });
-    paintRaindropRings(puddle);
-  }
-  paintReflection(sheet, 900, 2170, 170, 90, mixPigments(GAMBOGE, ORANGE, 0.3), 0.3);
-  for (const [x, y] of parsePoints('750,2116 1130,2140')) {
-    paintGrassTuft(transformSheet(sheet, { x, y }), 50, 6, 0.6);
-  }
 }
 
 /** Paints out-of-focus blossom behind the perch. */
@@ -150,19 +106,19 @@ function paintShower(sheet: Sheet): void {
   paintRain(sheet, { top: -50, bottom: 230, spacing: 110, density: 0.32 });
   paintRain(sheet, { top: 230, bottom: 1670, spacing: 150, density: 0.12 });
   paintRain(sheet, { top: 1672, bottom: 2150, spacing: 94, density: 0.3 });
-  for (const [x, y] of parsePoints('698,1840 696,1886  644,2060 352,2150')) {
+  for (const [x, y] of parsePoints('788,1880 786,1920 644,2060 352,2150')) {
     paintRaindrop(transformSheet(sheet, { x, y }));
   }
 }
 
 function paintSpringRain(sheet: Sheet): void {
   paintSky(sheet);
-  paintCourtyard(transformSheet(sheet, { seed: 1 }));
+  paintWetCourtyard(transformSheet(sheet, { seed: 1 }), RAIN_VIOLET);
   paintWeepingWillow(
-    transformSheet(sheet, { x: 1110, y: 2070, scale: 1.1, isMirrored: true, seed: 2 }),
-    20,
+    transformSheet(sheet, { x: 756, y: 2050, scale: 0.82, isMirrored: true, seed: 2 }),
+    14,
   );
-  paintInn(transformSheet(sheet, { x: 1010, y: 2105, scale: 0.92, seed: 3 }));
+  paintInn(transformSheet(sheet, { x: 1060, y: 2105, scale: 0.8, seed: 3 }));
   paintShower(transformSheet(sheet, { seed: 4 }));
   paintFallenPetals(transformSheet(sheet, { seed: 5 }));
   paintPeachBranch(transformSheet(sheet, { seed: 10 }), OVERHANG);

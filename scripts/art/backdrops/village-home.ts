@@ -1,8 +1,7 @@
 import { defineBackdrop } from '../engine/backdrop';
-import { LEAF_PRESSURE, paintDot, paintStroke, paintWash } from '../engine/brush';
-import { INK, OCHRE, ROUGE, SAP_GREEN, mixPigments } from '../engine/pigments';
+import { LEAF_PRESSURE, paintStroke, paintWash } from '../engine/brush';
+import { INK, OCHRE, SAP_GREEN, mixPigments } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
-import { parsePoints } from '../engine/spline';
 import type { MarkOptions } from '../engine/style';
 import { paintHamlet } from '../subjects/buildings/hamlet';
 import { paintThatchedHouse } from '../subjects/buildings/thatchedHouse';
@@ -14,13 +13,11 @@ import { paintOldTraveller } from '../subjects/people/oldTraveller';
 import { paintSewingMother } from '../subjects/people/sewingMother';
 import { paintBoyCoveringEars, paintWavingGirl } from '../subjects/people/villageChildren';
 import { paintTallGrass } from '../subjects/plants/grass';
-import { paintShrub } from '../subjects/plants/shrub';
-import { DAWN_ROSE, paintVillageSunrise } from '../subjects/sky/villageSunrise';
+import { paintVillageSunrise } from '../subjects/sky/villageSunrise';
 import type { Branch } from '../subjects/trees/bark';
 import { paintPeachTree } from '../subjects/trees/peachTree';
 import { paintGradedWash } from '../techniques/gradedWash';
 import { paintGroundShadow } from '../techniques/groundShadow';
-import { paintInHaze } from '../techniques/haze';
 
 const EARTH = mixPigments(OCHRE, INK, 0.3);
 const WET_MASS: MarkOptions = {
@@ -31,16 +28,16 @@ const WET_MASS: MarkOptions = {
   granulation: 0.05,
 };
 
-const ORCHARD_TREE: readonly Branch[] = [
-  ['1060,1860 1050,1780 1060,1700', 30],
-  ['1056,1740 1020,1600 1060,1520 1040,1440', 20],
-  ['1040,1740 950,1650 900,1640 830,1580', 17],
-  ['1060,1720 1120,1620 1170,1520', 16],
-  ['1024,1620 960,1550 930,1490', 10],
+const PEACH_TREE: readonly Branch[] = [
+  ['0,0 -10,-80 0,-160', 36],
+  ['-4,-120 -40,-260 0,-340 -20,-400', 22],
+  ['-10,-120 -110,-210 -160,-220 -230,-280', 19],
+  ['0,-140 60,-240 110,-340', 18],
+  ['-36,-240 -100,-310 -130,-360', 11],
 ];
 const VERGES = [
   '-60,1860 120,1850 270,1852 220,1920 110,2010 -60,2130',
-  '330,1870 460,1880 640,1880 640,2110 480,2090 380,2010 320,1930',
+  '330,1860 520,1850 790,1850 790,2040 560,2050 400,2000 320,1930',
 ];
 /** x, y and radius. */
 const FLAGSTONES = [
@@ -48,11 +45,11 @@ const FLAGSTONES = [
   [276, 1926, 16],
   [270, 1958, 20],
   [256, 1996, 22],
-  [790, 2174, 56],
-  [738, 2230, 62],
-  [640, 2290, 78],
-  [650, 2372, 76],
-  [540, 2466, 104],
+  [924, 2096, 42],
+  [890, 2146, 52],
+  [856, 2212, 62],
+  [800, 2310, 78],
+  [660, 2430, 104],
 ];
 const LANE_TRACKS = [
   '180,2270 400,2256 640,2226',
@@ -60,31 +57,18 @@ const LANE_TRACKS = [
   '330,2380 440,2352 560,2346',
 ];
 const SHADOWS = [
-  '60,2176 150,2178 250,2174',
-  '260,2196 320,2198 390,2196',
-  '400,2202 460,2204 530,2202',
-  '930,2188 1030,2190 1140,2186',
+  '80,2032 130,2034 200,2036',
+  '210,2064 260,2066 320,2068',
+  '1000,2152 1060,2154 1130,2158',
+  '330,2226 500,2230 700,2236',
+  '360,2242 560,2252 760,2260',
+  '740,2060 980,2070 1240,2070',
 ];
 
-function paintOrchard(sheet: Sheet): void {
-  for (const [x, y] of parsePoints('860,1650 980,1580 1110,1560 1000,1690 1140,1680')) {
-    paintDot(sheet, x, y, 100, {
-      ...WET_MASS,
-      aspect: 0.7,
-      pigment: ROUGE,
-      density: 0.04,
-      softness: 1,
-      bleed: 24,
-    });
-  }
-  paintInHaze(sheet, DAWN_ROSE, 0.2, (layer) => paintPeachTree(layer, ORCHARD_TREE));
-}
-
 function paintLane(sheet: Sheet): void {
-  paintGradedWash(sheet, 2560, 1500, OCHRE, 0.16);
+  paintGradedWash(sheet, 2560, 1500, OCHRE, 0.26);
   for (const verge of VERGES)
     paintWash(sheet, verge, { ...WET_MASS, pigment: SAP_GREEN, density: 0.28 });
-  paintTallGrass(sheet, '540,2112 590,2120', 50, 0.6);
   paintTallGrass(sheet, '-30,2110 60,2050', 56, 0.6);
   for (const [x, y, radius] of FLAGSTONES) {
     paintFlagstone(transformSheet(sheet, { x, y, scale: radius / 100 }));
@@ -111,32 +95,32 @@ function paintGardens(sheet: Sheet): void {
   paintTallGrass(sheet, '780,2560 1000,2510 1200,2470', 171, 1.1);
 }
 
+function paintHouse(sheet: Sheet): void {
+  paintThatchedHouse(sheet);
+  paintLantern(transformSheet(sheet, { x: -240, y: -204, scale: 0.74, seed: 14 }));
+  paintFirecrackers(transformSheet(sheet, { x: 226, y: -250, scale: 0.85, seed: 5 }));
+}
+
+function paintFamily(sheet: Sheet): void {
+  paintOldTraveller(
+    transformSheet(sheet, { x: 130, y: 2030, scale: 0.58, isMirrored: true, seed: 6 }),
+  );
+  paintWavingGirl(transformSheet(sheet, { x: 256, y: 2062, scale: 0.62, seed: 7 }));
+  paintBoyCoveringEars(
+    transformSheet(sheet, { x: 1050, y: 2150, scale: 0.76, rotation: -0.1, seed: 8 }),
+  );
+  paintSewingMother(
+    transformSheet(sheet, { x: 450, y: 2228, scale: 1.5, isMirrored: true, seed: 9 }),
+  );
+}
+
 function paintVillageHome(sheet: Sheet): void {
   paintVillageSunrise(transformSheet(sheet, { seed: 1 }));
-  paintOrchard(transformSheet(sheet, { seed: 12 }));
   paintLane(transformSheet(sheet, { seed: 2 }));
   paintHamlet(transformSheet(sheet, { seed: 3 }));
-  paintThatchedHouse(transformSheet(sheet, { x: 800, y: 2122, seed: 4 }));
-  paintShrub(transformSheet(sheet, { x: 622, y: 2090, scale: 0.6, seed: 13 }));
-  paintFirecrackers(
-    transformSheet(sheet, { x: 538, y: 1858, scale: 0.85, rotation: 0.06, seed: 5 }),
-  );
-  paintLantern(transformSheet(sheet, { x: 986, y: 1918, scale: 0.74, seed: 14 }));
-  paintOldTraveller(
-    transformSheet(sheet, {
-      x: 122,
-      y: 2174,
-      scale: 1.02,
-      rotation: 0.03,
-      isMirrored: true,
-      seed: 6,
-    }),
-  );
-  paintWavingGirl(transformSheet(sheet, { x: 326, y: 2196, rotation: -0.04, seed: 7 }));
-  paintBoyCoveringEars(
-    transformSheet(sheet, { x: 462, y: 2202, scale: 0.84, rotation: -0.1, seed: 8 }),
-  );
-  paintSewingMother(transformSheet(sheet, { x: 1066, y: 2186, scale: 1, seed: 9 }));
+  paintPeachTree(transformSheet(sheet, { x: 584, y: 1856, scale: 0.4, seed: 12 }), PEACH_TREE);
+  paintHouse(transformSheet(sheet, { x: 930, y: 2050, scale: 0.8, seed: 4 }));
+  paintFamily(sheet);
   paintGardens(transformSheet(sheet, { seed: 10 }));
 }
 

@@ -1,7 +1,6 @@
 import { defineBackdrop } from '../engine/backdrop';
 import { LEAF_PRESSURE, paintDot, paintStroke } from '../engine/brush';
-import { lerp, smoothstep } from '../engine/math';
-import { GAMBOGE, INDIGO, INK, MALACHITE, mixPigments } from '../engine/pigments';
+import { GAMBOGE, INDIGO, INK, MALACHITE, SAP_GREEN, mixPigments } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { paintDistantEgret } from '../subjects/birds/distantEgret';
 import { ORIOLE_PLUMAGE, paintSongbird } from '../subjects/birds/songbird';
@@ -14,51 +13,47 @@ import { paintGrassyBank } from '../subjects/landscape/grassyBank';
 import { paintKite, paintKiteString } from '../subjects/objects/kite';
 import { KITE_FLYER_HAND, paintKiteFlyer } from '../subjects/people/kiteFlyer';
 import { paintSkyGlow } from '../subjects/sky/sun';
-import { paintBranches } from '../subjects/trees/bark';
+import type { Branch } from '../subjects/trees/bark';
 import { paintWeepingWillow } from '../subjects/trees/weepingWillow';
 import { paintWillowFrond } from '../subjects/trees/willowFrond';
 import { paintReflection } from '../subjects/water/reflection';
 import { paintGradedWash } from '../techniques/gradedWash';
+import { paintInHaze } from '../techniques/haze';
 
 const RIVER_BLUE = mixPigments(INDIGO, MALACHITE, 0.35);
 /** Each frond as x and length. */
 const HANGING_FRONDS = [
-  [-14, 1150],
-  [20, 620],
-  [90, 400],
-  [150, 420],
-  [205, 310],
-  [275, 230],
-  [360, 180],
-  [460, 130],
+  [-30, 330],
+  [20, 310],
+  [80, 326],
+  [140, 270],
+  [205, 290],
+  [275, 210],
+  [360, 170],
+  [440, 120],
 ];
+const ORIOLE_BOUGH: Branch = ['-2,-100 44,-170 100,-222 160,-238 244,-262', 40];
 const FAR_RIDGES: readonly FarRidge[] = [
+  ['-90,1440 30,1350 110,1390 190,1510 280,1550 380,1700 520,1860', 1900, 0.12],
   ['600,1640 760,1470 850,1440 960,1250 1040,1280 1130,1170 1260,1300', 1620, 0.1],
   ['420,1960 560,1880 680,1870 800,1760 900,1620 990,1630 1090,1560 1260,1640', 1990, 0.165],
 ];
 
-/** Thins the fronds behind the status bar and the verse. */
-function getFrondVisibility(x: number, y: number): number {
-  const headerWeight = smoothstep(150, 230, y) * smoothstep(340, 280, y);
-  const marginWeight = 0.2 * smoothstep(58, 30, x);
-  return lerp(0.14, 1, Math.max(headerWeight, marginWeight));
-}
-
 function paintSky(sheet: Sheet): void {
   paintGradedWash(sheet, -20, 820, RIVER_BLUE, 0.11);
   paintSkyGlow(sheet, { x: 660, y: 1680, radius: 420, pigment: GAMBOGE, density: 0.13 }, 0.5);
-  for (const [x, length] of HANGING_FRONDS) {
-    const density = sheet.random(0.5, 0.8);
-    paintWillowFrond(sheet, {
-      x,
-      y: -50,
-      length,
-      sway: 16 + x * 0.1,
-      density,
-      mask: getFrondVisibility,
-    });
-  }
-  paintSwallow(transformSheet(sheet, { x: 365, y: 272, scale: 0.62, rotation: -0.3, seed: 1 }));
+  paintInHaze(sheet, SAP_GREEN, 0.52, (layer) => {
+    for (const [x, length] of HANGING_FRONDS) {
+      paintWillowFrond(layer, {
+        x,
+        y: -50,
+        length,
+        sway: 16 + x * 0.1,
+        density: layer.random(0.6, 1),
+      });
+    }
+  });
+  paintSwallow(transformSheet(sheet, { x: 470, y: 262, scale: 0.62, rotation: -0.3, seed: 1 }));
 }
 
 function paintHillsAndEgrets(sheet: Sheet): void {
@@ -74,12 +69,13 @@ function paintHillsAndEgrets(sheet: Sheet): void {
 }
 
 function paintWillowWithOrioles(sheet: Sheet): void {
-  paintWeepingWillow(transformSheet(sheet, { x: 56, y: 2130, scale: 1.22, seed: 4 }), 24);
-  paintBranches(sheet, [['82,1900 140,1836 220,1812 330,1806 420,1830', 17]], { density: 0.9 });
-  const leftBird = transformSheet(sheet, { x: 214, y: 1808, scale: 0.46, rotation: -0.3 });
+  paintWeepingWillow(transformSheet(sheet, { x: 62, y: 2196, scale: 1.15, seed: 4 }), 20, [
+    ORIOLE_BOUGH,
+  ]);
+  const leftBird = transformSheet(sheet, { x: 190, y: 1922, scale: 0.46, rotation: -0.3 });
   const rightBird = transformSheet(sheet, {
-    x: 330,
-    y: 1803,
+    x: 286,
+    y: 1904,
     scale: 0.42,
     rotation: 0.3,
     isMirrored: true,
@@ -100,7 +96,7 @@ function paintMooredBoat(sheet: Sheet): void {
     pressure: LEAF_PRESSURE,
     roughness: 3,
   });
-  paintMooringPost(transformSheet(sheet, { x: 600, y: 2206 }), [132, -84]);
+  paintMooringPost(transformSheet(sheet, { x: 640, y: 2200 }), [92, -78]);
 }
 
 function paintRiver(sheet: Sheet): void {
@@ -119,7 +115,7 @@ function paintRiver(sheet: Sheet): void {
 }
 
 function paintGirlWithKite(sheet: Sheet): void {
-  const girl = transformSheet(sheet, { x: 410, y: 2192, scale: 1.05 });
+  const girl = transformSheet(sheet, { x: 476, y: 2196, scale: 1.05 });
   const kite = transformSheet(sheet, { x: 715, y: 1760, scale: 0.34, rotation: -0.35 });
   paintDot(girl, 0, 2, 80, {
     aspect: 0.13,
@@ -130,7 +126,7 @@ function paintGirlWithKite(sheet: Sheet): void {
   });
   paintKiteString(sheet, [
     girl.transformPoint(KITE_FLYER_HAND),
-    [635, 1880],
+    [660, 1880],
     kite.transformPoint([0, 0]),
   ]);
   paintKite(kite);

@@ -8,7 +8,7 @@ import { paintLowBank } from '../subjects/landscape/lowBank';
 import { paintSnowyRock } from '../subjects/landscape/rock';
 import { SNOW_SHADOW, paintSnowMountain } from '../subjects/landscape/snowMountain';
 import { paintShoreReeds } from '../subjects/plants/shoreReeds';
-import { paintDeepWash, paintPaleSky } from '../subjects/sky/nightSky';
+import { paintDeepWash, paintPaleSky } from '../subjects/sky/overcastSky';
 import type { Branch } from '../subjects/trees/bark';
 import { paintPlumTree } from '../subjects/trees/plumTree';
 import { paintSnowyFir } from '../subjects/trees/snowyFir';

@@ -1,36 +1,36 @@
 import { paintDot, paintStroke } from '../../engine/brush';
-import { OCHRE, SAP_GREEN } from '../../engine/pigments';
+import { GAMBOGE, INK, OCHRE, SAP_GREEN, mixPigments } from '../../engine/pigments';
 import { transformSheet, type Sheet } from '../../engine/sheet';
-import { paintShadedShape } from '../../techniques/outlinedShape';
+import { paintShadedShape, type ShapeStyle } from '../../techniques/outlinedShape';
 
-/** Paints a cicada seen from above, 85 units long, head up, with its thorax at the origin. */
+const SHELL: ShapeStyle = {
+  pigment: mixPigments(SAP_GREEN, INK, 0.2),
+  density: 0.9,
+  contourWidth: 3,
+};
+const WING: ShapeStyle = {
+  pigment: mixPigments(GAMBOGE, SAP_GREEN, 0.4),
+  density: 0.14,
+  contourWidth: 3,
+};
+const VEIN = { width: 1.6, pigment: mixPigments(OCHRE, INK, 0.5), pressure: 1, roughness: 0.2 };
+const WING_VEINS = ['16,8 17,40 9,78', '14,12 9,42 5,70', '3,44 11,48 19,42', '3,60 9,64 16,58'];
+
+function paintSide(sheet: Sheet): void {
+  paintStroke(sheet, '16,-8 27,-14 25,-27', { ...VEIN, width: 3.4, density: 1.6 });
+  paintShadedShape(sheet, ['18,0 22,30 17,62 7,86', '7,86 0,60 1,30 8,14'], WING);
+  for (const vein of WING_VEINS) paintStroke(sheet, vein, VEIN);
+  paintDot(sheet, 18, -20, 4.5, { density: 2, opacity: 1, roughness: 0.3 });
+  paintStroke(sheet, '10,-6 8,4 3,-2 0,10', { ...VEIN, width: 2.6, pigment: GAMBOGE, opacity: 1 });
+}
+
+/** Paints a cicada with closed wings, 115 units long, head up, with its thorax at the origin. */
 export function paintCicada(sheet: Sheet): void {
-  paintStroke(sheet, '0,0 0,20 0,42', {
-    width: 24,
-    density: 1.4,
-    pressure: [1, 0.9, 0.2],
-    opacity: 1,
-  });
-  for (const isMirrored of [false, true]) {
-    const half = transformSheet(sheet, { isMirrored });
-    for (const leg of ['8,-10 14,-22 10,-28', '12,0 24,-4 28,4']) {
-      paintStroke(half, leg, { width: 3, density: 1.7, roughness: 0.4 });
-    }
-    paintShadedShape(half, ['12,0 24,28 21,66', '21,66 6,44 2,10'], {
-      pigment: SAP_GREEN,
-      density: 0.3,
-      contourWidth: 3,
-    });
-    for (const vein of ['9,8 17,32 19,58', '6,14 10,34 15,52']) {
-      paintStroke(half, vein, { width: 1.6, density: 0.8, roughness: 0.3 });
-    }
-    paintDot(half, 14, -14, 4.5, { pigment: OCHRE, density: 2, opacity: 1, roughness: 0.3 });
-  }
-  paintDot(sheet, 0, -5, 15, {
-    aspect: 0.85,
-    density: 1.6,
-    jitter: 0.05,
-    opacity: 1,
-    roughness: 0.5,
-  });
+  paintShadedShape(
+    sheet,
+    ['-17,-22 0,-27 17,-22', '17,-22 20,0 12,34 0,54', '0,54 -12,34 -20,0 -17,-22'],
+    SHELL,
+  );
+  paintStroke(sheet, '-18,-12 0,-10 18,-12', { ...VEIN, width: 2.6, density: 1.6 });
+  for (const isMirrored of [false, true]) paintSide(transformSheet(sheet, { isMirrored }));
 }

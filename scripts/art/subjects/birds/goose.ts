@@ -33,9 +33,17 @@ const BREAST = '-160,-12 -186,-74 -170,-142 -128,-206 -110,-258';
 const WEB = { pigment: ORANGE, tipPigment: VERMILION, opacity: 1, rim: 0.9, bleed: 2 };
 
 function paintPaddlingFoot(sheet: Sheet): void {
-  const outline = '-6,-6 -7,20 -32,58 -32,58 -14,57 0,70 0,70 14,57 32,58 32,58 7,20 6,-6';
-  paintWash(sheet, outline, { ...WEB, pigment: VERMILION, density: 0.7, opacity: 0.8, bleed: 4 });
-  for (const toe of ['0,8 -12,34 -29,58', '0,8 0,36 0,66', '0,8 12,34 29,58']) {
+  const outline =
+    '-20,-24 -11,14 -11,34 -38,78 -38,78 -16,77 0,92 0,92 16,77 38,78 38,78 11,34 12,14 22,-24';
+  paintWash(sheet, outline, {
+    ...WEB,
+    pigment: VERMILION,
+    density: 1.15,
+    bleed: 3,
+    softness: 0.6,
+    roughness: 4,
+  });
+  for (const toe of ['0,28 -14,54 -34,77', '0,28 0,56 0,88', '0,28 14,54 34,77']) {
     paintStroke(sheet, toe, { width: 5, pigment: VERMILION, density: 0.6, bleed: 2 });
   }
 }
@@ -75,8 +83,8 @@ function paintBody(sheet: Sheet, headRotation: number, contour: StrokeOptions): 
 export function paintGoose(sheet: Sheet, pose: GoosePose = {}): void {
   const { expression = 'singing', headRotation = 0, wings = 'folded', legs = 'hidden' } = pose;
   if (legs === 'paddling') {
-    paintPaddlingFoot(transformSheet(sheet, { x: -24, y: 26, rotation: 0.5 }));
-    paintPaddlingFoot(transformSheet(sheet, { x: 84, y: 18, rotation: -0.8 }));
+    paintPaddlingFoot(transformSheet(sheet, { x: -14, y: 20, rotation: -0.25 }));
+    paintPaddlingFoot(transformSheet(sheet, { x: 76, y: 14, rotation: -0.85 }));
   }
   if (legs === 'standing') {
     paintStandingLeg(transformSheet(sheet, { x: -44, y: 14, rotation: 0.08 }));

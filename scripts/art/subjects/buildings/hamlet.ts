@@ -10,14 +10,12 @@ const SPRING_GREEN = mixPigments(SAP_GREEN, INDIGO, 0.15);
 /** x, y, scale and wall length. */
 const COTTAGES = [
   [96, 1826, 0.32, 170],
-  [500, 1846, 0.32, 200],
   [10, 1868, 0.42, 150],
-  [400, 1890, 0.42, 160],
 ];
 
 /** Paints distant cottages, trees and kitchen smoke at the left of a backdrop, in sheet pixels. */
 export function paintHamlet(sheet: Sheet): void {
-  for (const [x, y] of parsePoints('20,1800 170,1812 360,1846 450,1812')) {
+  for (const [x, y] of parsePoints('20,1800 170,1812 420,1836 540,1812')) {
     paintDot(sheet, x, y, 56, {
       softness: 0.6,
       roughness: 14,
@@ -55,7 +53,7 @@ export function paintHamlet(sheet: Sheet): void {
       softness: 0.5,
     });
   }
-  for (const [x, y] of parsePoints('176,1832 490,1878')) {
+  for (const [x, y] of parsePoints('176,1832 690,1850')) {
     paintShrub(transformSheet(sheet, { x, y, scale: 0.36 }));
   }
 }

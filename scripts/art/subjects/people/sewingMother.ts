@@ -1,23 +1,35 @@
 import { paintDot, paintStroke, paintWash } from '../../engine/brush';
 import { GAMBOGE, INK, OCHRE, ROUGE, VERMILION, mixPigments } from '../../engine/pigments';
 import { transformSheet, type Sheet } from '../../engine/sheet';
-import { parsePoints } from '../../engine/spline';
 import { WHITE_FILL } from '../../techniques/markStyles';
 import { paintShadedShape, type ShapeStyle } from '../../techniques/outlinedShape';
-import {
-  BLACK_HAIR,
-  BLUE_CLOTH,
-  UNDYED_CLOTH,
-  paintFace,
-  paintHand,
-  paintShoe,
-} from './villagerParts';
+import { BLACK_HAIR, BLUE_CLOTH, paintFace, paintHand, paintShoe } from './villagerParts';
 
 const JACKET: ShapeStyle = {
   pigment: mixPigments(ROUGE, OCHRE, 0.25),
-  density: 0.45,
+  density: 0.7,
   contourWidth: 5,
 };
+const SKIRT: ShapeStyle = { pigment: mixPigments(OCHRE, INK, 0.3), density: 0.6, contourWidth: 5 };
+const THREAD = {
+  width: 2.2,
+  pigment: VERMILION,
+  density: 1.4,
+  opacity: 1,
+  pressure: 1,
+  roughness: 0,
+};
+const COAT_EDGES = [
+  '-12,0 -34,8 -64,40',
+  '-64,40 -47,55',
+  '-47,55 -28,36',
+  '-28,36 -33,92',
+  '-33,92 0,96 33,92',
+  '33,92 28,36',
+  '28,36 47,55',
+  '47,55 64,40',
+  '64,40 34,8 12,0',
+];
 
 function paintStool(sheet: Sheet): void {
   for (const path of ['-16,-46 62,-46', '0,-46 -6,0', '46,-46 54,0', '-2,-20 50,-20']) {
@@ -41,12 +53,11 @@ function paintBody(sheet: Sheet): void {
       '-86,-14 -50,-10 -16,-12',
       '-16,-12 -14,-46 30,-50 52,-62 48,-100',
     ],
-    { ...UNDYED_CLOTH, density: 0.16 },
+    SKIRT,
   );
-  paintHand(sheet, -94, -186);
   paintShadedShape(
     sheet,
-    ['-14,-180 -52,-166 -80,-186', '-80,-186 -94,-170', '-94,-170 -60,-140 -20,-146'],
+    ['-14,-182 -62,-176 -112,-198', '-112,-198 -122,-180', '-122,-180 -68,-152 -20,-150'],
     JACKET,
   );
   paintShadedShape(
@@ -57,44 +68,37 @@ function paintBody(sheet: Sheet): void {
   paintStroke(sheet, '14,-184 -4,-164 -26,-152', { ...WHITE_FILL, width: 7, pressure: 1 });
 }
 
-function paintNeedlework(sheet: Sheet): void {
-  paintShadedShape(
-    sheet,
-    [
-      '-30,-124 -70,-124 -104,-102 -122,-58',
-      '-122,-58 -98,-47',
-      '-98,-47 -86,-76',
-      '-86,-76 -80,-38',
-      '-80,-38 -32,-44',
-      '-32,-44 -24,-90',
-    ],
-    BLUE_CLOTH,
-  );
-  for (const [x, y] of parsePoints('-66,-112 -63,-98 -60,-84 -58,-70 -57,-56')) {
-    paintStroke(sheet, `${x},${y} ${x + 1},${y + 6}`, {
-      ...WHITE_FILL,
-      width: 2.6,
-      pressure: 1,
-      roughness: 0,
-    });
+/** Paints a patched coat that hangs from its collar at the origin. */
+function paintCoat(sheet: Sheet): void {
+  const trim = { ...WHITE_FILL, width: 5, pressure: 1, roughness: 0.3 };
+  paintShadedShape(sheet, COAT_EDGES, { ...BLUE_CLOTH, density: 0.55, contourWidth: 3.5 });
+  for (const path of ['12,3 -2,24 -22,40', '-12,3 0,20', '-58,38 -46,49', '58,38 46,49']) {
+    paintStroke(sheet, path, trim);
   }
-  paintStroke(sheet, '-102,-190 -112,-162 -96,-134 -67,-116', {
-    width: 1.9,
-    pigment: VERMILION,
-    density: 1.4,
-    pressure: 1,
-    roughness: 0,
+  paintWash(sheet, '4,58 25,56 26,78 5,80', {
+    isPolygon: true,
+    pigment: GAMBOGE,
+    density: 0.7,
+    opacity: 1,
   });
-  paintStroke(sheet, '-99,-190 -108,-206', {
-    width: 2.4,
-    density: 1.8,
+  for (const stitch of ['1,64 8,64', '1,74 8,74', '14,54 14,61', '15,76 15,83'])
+    paintStroke(sheet, stitch, THREAD);
+}
+
+function paintNeedlework(sheet: Sheet): void {
+  paintCoat(transformSheet(sheet, { x: -138, y: -190, rotation: 0.08 }));
+  paintHand(sheet, -126, -193);
+  paintStroke(sheet, '-118,-122 -96,-112 -74,-118 -58,-134', THREAD);
+  paintStroke(sheet, '-52,-130 -76,-144', {
+    width: 3,
+    density: 2,
     pressure: [1, 0.3],
     roughness: 0,
   });
-  paintHand(sheet, -42, -118);
+  paintHand(sheet, -46, -126);
   paintShadedShape(
     sheet,
-    ['38,-160 26,-108 -30,-104', '-30,-104 -32,-128', '-32,-128 0,-132 8,-158'],
+    ['38,-160 22,-112 -34,-112', '-34,-112 -38,-135', '-38,-135 0,-136 8,-160'],
     JACKET,
   );
 }

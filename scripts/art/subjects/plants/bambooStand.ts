@@ -1,43 +1,28 @@
-import { INK, SAP_GREEN, mixPigments } from '../../engine/pigments';
 import { transformSheet, type Sheet } from '../../engine/sheet';
-import { paintInHaze } from '../../techniques/haze';
 import { paintBambooCulm, paintBambooSprig } from './bamboo';
 
-const HAZE_GREEN = mixPigments(SAP_GREEN, INK, 0.12);
-const HAZY_CULMS = [
-  '-30,1300 30,930 116,760',
-  '-24,1800 90,1400 254,1130',
-  '110,1860 160,1650 234,1500',
-];
-/** x, y and rotation. */
-const HAZY_SPRIGS = [
-  [250, 1130, -0.3],
-  [176, 1240, 0.1],
-  [100, 1380, 0],
-  [230, 1500, -0.1],
-  [110, 760, -0.3],
-  [40, 900, 0.1],
+/** Path, root width and density. */
+const CULMS: readonly (readonly [string, number, number])[] = [
+  ['-6,2260 0,1990 36,1830 96,1750', 19, 1.2],
+  ['44,2260 62,2040 110,1920 170,1868', 17, 1.1],
+  ['96,2260 116,2100 170,2010', 13, 1.1],
 ];
 /** x, y, rotation, scale and density. */
-const BAMBOO_SPRIGS = [
-  [150, 1740, 0, 0.8, 1.2],
-  [46, 1716, 0.12, 0.9, 1.2],
-  [80, 1850, 0.3, 0.8, 1.3],
-  [-20, 1920, 0.3, 0.9, 1],
-  [60, 1990, 0.1, 0.7, 1.2],
+const SPRIGS = [
+  [166, 2012, 0.05, 0.6, 0.8],
+  [166, 1870, 0.05, 0.72, 1],
+  [100, 1936, 0.35, 0.7, 0.8],
+  [92, 1752, -0.15, 0.72, 1.1],
+  [44, 1816, 0.15, 0.8, 1.3],
+  [20, 1870, -1.5, 0.6, 0.7],
+  [6, 1940, 0.4, 0.8, 1.3],
+  [-4, 2030, 0.2, 0.76, 1.1],
 ];
 
 /** Paints bamboo that bends in from the left edge of a backdrop, in sheet pixels. */
 export function paintBambooStand(sheet: Sheet): void {
-  paintInHaze(sheet, HAZE_GREEN, 0.19, (layer) => {
-    for (const culm of HAZY_CULMS) paintBambooCulm(layer, culm, 15, 0.7);
-    for (const [x, y, rotation] of HAZY_SPRIGS) {
-      paintBambooSprig(transformSheet(layer, { x, y, rotation }), 0.8);
-    }
-  });
-  paintBambooCulm(sheet, '0,2260 4,1940 54,1700', 22, 1.2);
-  paintBambooCulm(sheet, '50,2260 74,1900 154,1742', 17, 1);
-  for (const [x, y, rotation, scale, density] of BAMBOO_SPRIGS) {
+  for (const [path, rootWidth, density] of CULMS) paintBambooCulm(sheet, path, rootWidth, density);
+  for (const [x, y, rotation, scale, density] of SPRIGS) {
     paintBambooSprig(transformSheet(sheet, { x, y, rotation, scale }), density);
   }
 }

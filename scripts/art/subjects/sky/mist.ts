@@ -1,9 +1,7 @@
-import { LEAF_PRESSURE, paintDot, paintStroke } from '../../engine/brush';
+import { paintDot } from '../../engine/brush';
 import { smoothstep } from '../../engine/math';
 import { sampleFractal } from '../../engine/noise';
-import type { Pigment } from '../../engine/pigments';
 import type { Sheet } from '../../engine/sheet';
-import type { Path } from '../../engine/spline';
 import { WHITE_FILL } from '../../techniques/markStyles';
 
 /** An ellipse in sheet pixels. */
@@ -26,19 +24,5 @@ export function paintMistBank(sheet: Sheet, bank: MistBank): void {
       const distance = Math.hypot((x - bank.x) / radiusX, (y - bank.y) / radiusY);
       return smoothstep(1.2, 0.35, distance + 0.45 * sampleFractal(x / 90, y / 45));
     },
-  });
-}
-
-/** Lifts a band of mist out of a dark wash along `path`. */
-export function paintMistBand(sheet: Sheet, path: Path, width: number, pigment: Pigment): void {
-  paintStroke(sheet, path, {
-    width,
-    pigment,
-    density: 0.09,
-    opacity: 0.75,
-    pressure: LEAF_PRESSURE,
-    bleed: width * 0.25,
-    softness: 1,
-    roughness: 12,
   });
 }

@@ -1,6 +1,8 @@
 import { paintDot, paintWash } from '../../engine/brush';
-import { GAMBOGE, ORANGE } from '../../engine/pigments';
+import { GAMBOGE, OCHRE, WHITE, mixPigments } from '../../engine/pigments';
 import type { Sheet } from '../../engine/sheet';
+
+export const MOONLIGHT = mixPigments(WHITE, GAMBOGE, 0.13);
 
 const CRESCENT =
   '8,-100 8,-100 62,-80 96,-28 94,36 54,86 -12,100 -76,66 -76,66 -18,74 38,52 64,0 52,-58';
@@ -10,24 +12,22 @@ const MARIA = [
   [-44, 22, 19],
   [38, 8, 24],
 ];
-const MOON_FILL = { pigment: GAMBOGE, opacity: 1, rim: 0.9, halo: 0, mottle: 0.5, roughness: 1.5 };
+const MOON_FILL = {
+  pigment: MOONLIGHT,
+  opacity: 1,
+  rim: 1.2,
+  halo: 0,
+  mottle: 0.3,
+  roughness: 1.5,
+};
 
 /** Paints a full moon of radius 100 around the origin. */
 export function paintFullMoon(sheet: Sheet): void {
-  paintDot(sheet, 0, 0, 124, {
-    density: 0,
-    opacity: 0.5,
-    jitter: 0.02,
-    bleed: 28 * sheet.scale,
-    softness: 1,
-  });
-  const mask = paintDot(sheet, 0, 0, 100, { ...MOON_FILL, density: 0.22, jitter: 0 });
+  const mask = paintDot(sheet, 0, 0, 100, { ...MOON_FILL, density: 1.2, jitter: 0 });
   for (const [x, y, radius] of MARIA) {
     paintDot(sheet, x, y, radius, {
-      pigment: GAMBOGE,
-      tipPigment: ORANGE,
-      load: 0.85,
-      density: 0.14,
+      pigment: OCHRE,
+      density: 0.08,
       bleed: 9,
       softness: 0.8,
       roughness: 9,
@@ -39,5 +39,5 @@ export function paintFullMoon(sheet: Sheet): void {
 
 /** Paints a crescent on the lower right of a circle of radius 100 around the origin. */
 export function paintCrescentMoon(sheet: Sheet): void {
-  paintWash(sheet, CRESCENT, { ...MOON_FILL, density: 0.32 });
+  paintWash(sheet, CRESCENT, { ...MOON_FILL, density: 1.9 });
 }

@@ -1,87 +1,101 @@
-import { paintDot, paintStroke, paintWash } from '../../engine/brush';
-import { smoothstep } from '../../engine/math';
+import { LEAF_PRESSURE, paintDot, paintStroke, paintWash } from '../../engine/brush';
+import { clamp, smoothstep } from '../../engine/math';
 import { sampleFractal } from '../../engine/noise';
-import { GAMBOGE, type Pigment } from '../../engine/pigments';
+import type { Pigment } from '../../engine/pigments';
 import { transformSheet, type Sheet } from '../../engine/sheet';
-import {
-  parsePoints,
-  sampleProfile,
-  type Path,
-  type Point,
-  type Profile,
-} from '../../engine/spline';
+import type { Path } from '../../engine/spline';
+import { MOONLIGHT } from './moon';
 
-interface DeepWash {
+/** A circle in sheet pixels. */
+interface Halo {
+  x: number;
+  y: number;
+  radius: number;
+  /** The fraction of the wash that is omitted at the centre. */
+  intensity: number;
+}
+
+interface NightSky {
   pigment: Pigment;
-  /** Reached about `transitionHeight` px below `startY`. */
+  /** The density behind the verse; the zenith and the horizon are deeper. */
   density: number;
-  /** The upper edge, as a profile from the left of the sheet to the right. */
-  startY: Profile;
-  transitionHeight: number;
+  halo: Halo;
 }
 
 const FULL_SHEET = '-20,-20 1190,-20 1190,2552 -20,2552';
-const BELOW_VERSE = '-20,1500 1190,1500 1190,2552 -20,2552';
-const EDGELESS_WASH = { isPolygon: true, rim: 0, halo: 0 };
-const STARLIGHT = { pigment: GAMBOGE, density: 0.16, opacity: 1, roughness: 0.5, rim: 0, halo: 0 };
+const CLOUD_STYLES = {
+  dense: { width: 42, density: 0.32, opacity: 0.25, bleed: 6 },
+  diffuse: { width: 84, density: 0.075, bleed: 12 },
+};
+const STAR_COUNT = 190;
+const STARLIGHT = { pigment: MOONLIGHT, opacity: 1, roughness: 0.5, rim: 0, halo: 0 };
 
-function getPaleLoad(x: number, y: number): number {
-  const cloudiness = sampleFractal(x / 480, (y + x * 0.08) / 120, 5);
-  const edgeLoad = Math.max(smoothstep(700, 60, y), smoothstep(1000, 1640, y));
-  return 0.7 + 0.24 * edgeLoad + 0.08 * cloudiness - 0.1 * smoothstep(0.1, 0.2, cloudiness);
+function getHaloDistance(halo: Halo, x: number, y: number): number {
+  return Math.hypot(x - halo.x, y - halo.y) / halo.radius;
 }
 
-/** Covers a backdrop with a cloudy wash. A `density` of up to about 0.28 keeps verse legible. */
-export function paintPaleSky(sheet: Sheet, pigment: Pigment, density: number): void {
-  paintWash(sheet, FULL_SHEET, {
-    ...EDGELESS_WASH,
-    pigment,
-    density,
-    load: getPaleLoad,
-    mottle: 0.08,
-    granulation: 0.04,
-  });
+function getSkyLoad(halo: Halo, x: number, y: number): number {
+  const cloudiness = sampleFractal(x / 460 + halo.x, (y + x * 0.1) / 110, 5);
+  const zenithLoad = clamp((370 - y) / 370) ** 1.5 * (1 + 0.3 * cloudiness);
+  const horizonLoad = smoothstep(1645, 2060, y) * (1.5 + 0.7 * cloudiness);
+  const veil = 0.1 * smoothstep(-0.1, 0.45, -cloudiness);
+  const glow =
+    halo.intensity * Math.exp(-((getHaloDistance(halo, x, y) * (1 + 0.14 * cloudiness)) ** 2));
+  return (1 + zenithLoad + horizonLoad - veil) * (1 - glow);
 }
 
-/** Darkens the sky and water below the verse of a backdrop. */
-export function paintDeepWash(
-  sheet: Sheet,
-  { startY, transitionHeight, ...color }: DeepWash,
-): void {
-  paintWash(sheet, BELOW_VERSE, {
-    ...EDGELESS_WASH,
-    ...color,
-    load: (x, y) => {
-      const depth = y - sampleProfile(startY, x / sheet.width);
-      const variation = 1 + 0.6 * sampleFractal(x / 380 + 7, y / 52, 5);
-      return smoothstep(0, transitionHeight, depth * variation);
-    },
-    mottle: 0.2,
-    granulation: 0.05,
-  });
-}
-
-function paintStar(sheet: Sheet, hasRays: boolean): void {
-  paintDot(sheet, 0, 0, 3.6, STARLIGHT);
-  if (!hasRays) return;
-  for (const ray of ['-11,0 11,0', '0,-14 0,14']) {
-    paintStroke(sheet, ray, { ...STARLIGHT, width: 5.5, pressure: [0.05, 0.4, 1, 0.4, 0.05] });
+function paintBrightStar(sheet: Sheet): void {
+  paintDot(sheet, 0, 0, 13, { density: 0, opacity: 0.45, bleed: 7, softness: 1 });
+  for (const ray of ['-13,0 13,0', '0,-16 0,16']) {
+    paintStroke(sheet, ray, { ...STARLIGHT, width: 8, pressure: [0.05, 0.35, 1, 0.35, 0.05] });
   }
 }
 
-/** Paints a star at each of `positions`; every second one has four rays. */
-export function paintStars(sheet: Sheet, positions: Path): void {
-  parsePoints(positions).forEach(([x, y], index) => {
-    paintStar(transformSheet(sheet, { x, y, scale: sheet.random(0.65, 1.2) }), index % 2 === 0);
-  });
+function paintStars(sheet: Sheet, halo: Halo): void {
+  const { random } = sheet;
+  for (let index = 0; index < STAR_COUNT; index++) {
+    const x = random(0, sheet.width);
+    const y = random(20, 1690);
+    if (getHaloDistance(halo, x, y) < 1.3) continue;
+    const isBehindVerse = x > 170 && x < 1000 && y > 360 && y < 1480;
+    if (!isBehindVerse && index % 4 === 0) {
+      paintBrightStar(transformSheet(sheet, { x, y, scale: random(0.7, 1.3) }));
+    } else if (!isBehindVerse || index % 2 === 0) {
+      paintDot(sheet, x, y, random(2, 4.2), STARLIGHT);
+    }
+  }
 }
 
-/** Paints `count` stars at random positions in the pale part of the sky. */
-export function paintScatteredStars(sheet: Sheet, count: number): void {
-  const { random } = sheet;
-  const positions = Array.from({ length: count }, (): Point => [
-    random(0, sheet.width),
-    random(160, 1660),
-  ]);
-  paintStars(sheet, positions);
+/** Covers a backdrop with one starry wash that thins towards the centre of `halo` (烘云托月). */
+export function paintNightSky(sheet: Sheet, { halo, ...color }: NightSky): void {
+  paintWash(sheet, FULL_SHEET, {
+    ...color,
+    isPolygon: true,
+    rim: 0,
+    halo: 0,
+    load: (x, y) => getSkyLoad(halo, x, y),
+    mottle: 0.03,
+    granulation: 0.02,
+  });
+  paintStars(sheet, halo);
+}
+
+/** Paints a wet streak of backlit cloud along `path`. It is too dark for the verse zone. */
+export function paintNightCloud(
+  sheet: Sheet,
+  path: Path,
+  kind: keyof typeof CLOUD_STYLES,
+  pigment: Pigment,
+): void {
+  paintStroke(sheet, path, {
+    ...CLOUD_STYLES[kind],
+    pigment,
+    side: -0.6,
+    pressure: LEAF_PRESSURE,
+    dryness: [0, 0.1, 0.4],
+    softness: 0.9,
+    roughness: 7,
+    mottle: 0.6,
+    halo: 0,
+  });
 }

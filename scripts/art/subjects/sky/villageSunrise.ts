@@ -5,7 +5,7 @@ import { paintFarRidges, type FarRidge } from '../landscape/farRidge';
 import { paintCloudStreak } from './cloudStreak';
 import { paintLowSun, paintSkyGlow } from './sun';
 
-export const DAWN_ROSE = mixPigments(ROUGE, ORANGE, 0.25);
+const DAWN_ROSE = mixPigments(ROUGE, ORANGE, 0.25);
 const DAWN_VIOLET = mixPigments(INDIGO, ROUGE, 0.3);
 const DAWN_CLOUDS = [
   '-80,470 160,440 420,456',

@@ -1,18 +1,10 @@
 import { paintDot } from '../../engine/brush';
-import {
-  GAMBOGE,
-  INK,
-  ORANGE,
-  ROUGE,
-  VERMILION,
-  mixPigments,
-  type Pigment,
-} from '../../engine/pigments';
+import { GAMBOGE, INK, ROUGE, VERMILION, mixPigments, type Pigment } from '../../engine/pigments';
 import { transformSheet, type Sheet } from '../../engine/sheet';
 import { parsePoints, type Path, type Point } from '../../engine/spline';
 import { paintMapleBlade } from './mapleLeaf';
 
-const CRIMSON = mixPigments(mixPigments(VERMILION, ROUGE, 0.4), INK, 0.1);
+const CRIMSON = mixPigments(mixPigments(VERMILION, ROUGE, 0.5), INK, 0.2);
 const CLUSTER_RADIUS_X = 74;
 const CLUSTER_RADIUS_Y = 38;
 const LEAVES_PER_CLUSTER = 10;
@@ -34,7 +26,7 @@ function paintWetMass(sheet: Sheet, [x, y]: Point): void {
 /** `depth` runs from -1 at the sunlit top of a cluster to 1 at its shaded underside. */
 function getLeafPigment(depth: number): Pigment {
   return depth < 0
-    ? mixPigments(VERMILION, ORANGE, -depth)
+    ? mixPigments(VERMILION, GAMBOGE, -0.7 * depth)
     : mixPigments(VERMILION, CRIMSON, depth);
 }
 

@@ -19,7 +19,7 @@ export function paintNightTree(sheet: Sheet, pigment: Pigment): void {
     paintDot(sheet, x, y, 38, {
       aspect: 0.58,
       pigment,
-      density: 0.6,
+      density: 1.05,
       opacity: 0.4,
       bleed: 6,
       softness: 0.5,
@@ -31,7 +31,7 @@ export function paintNightTree(sheet: Sheet, pigment: Pigment): void {
         aspect: 0.55,
         jitter: 0.3,
         pigment: mixPigments(pigment, INK, random(0, 0.6)),
-        density: random(0.4, 1.2),
+        density: random(0.7, 1.4),
         opacity: 0.4,
         bleed: 2,
         softness: 0.35,

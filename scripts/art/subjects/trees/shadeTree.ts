@@ -9,48 +9,42 @@ import { paintLeafSpray } from './leafSpray';
 import { paintTreeTrunk } from './treeTrunk';
 
 const CANOPY_GREEN = mixPigments(SAP_GREEN, INDIGO, 0.16);
-const CANOPY_CENTERS = '0,600 50,730 -30,800 20,900 -40,1010';
-/** x, y, rotation and density. The sprays below y 340 lie behind text and stay pale. */
-const LEAF_SPRAYS = [
-  [70, 350, -0.6, 0.13],
-  [10, 420, -0.1, 0.13],
-  [140, 310, -0.8, 0.13],
-  [20, 680, -0.8, 0.12],
-  [20, 1190, -2.3, 0.15],
-  [20, 1190, -1.2, 0.15],
-  [20, 1196, 2.9, 0.15],
-  [30, 1310, -1, 0.15],
-  [60, 222, -1.6, 0.45],
-  [280, 222, -1.5, 0.8],
-  [190, 246, -1.25, 0.9],
-  [30, 276, -1.5, 0.8],
-];
+const CANOPY_CENTERS = '60,1756 -30,1776 160,1776 240,1820 70,1800 -30,1840 170,1836';
+const SPRAY_ROTATIONS = [2.1, -2.1, 0.9, -0.9];
 
-/** Paints a scholar tree with a cicada along the left edge of a backdrop, in sheet pixels. */
+/** Paints a scholar tree with a cicada at the left edge of a backdrop, in sheet pixels. */
 export function paintShadeTree(sheet: Sheet): void {
-  for (const [x, y] of parsePoints(CANOPY_CENTERS)) {
-    paintDot(sheet, x, y, sheet.random(100, 140), {
-      aspect: 0.75,
+  const { random } = sheet;
+  const centers = parsePoints(CANOPY_CENTERS);
+  paintBranches(sheet, [
+    ['70,1950 130,1880 210,1830', 30],
+    ['40,1940 0,1880 -40,1850', 26],
+  ]);
+  paintTreeTrunk(sheet, ['-20,2130 10,2050 12,1940 30,1810', '70,1810 90,1940 102,2050 144,2126']);
+  paintTallGrass(sheet, '-20,2160 90,2156 200,2136', 70, 1);
+  for (const [x, y] of centers) {
+    paintDot(sheet, x, y, 70, {
+      aspect: 0.62,
       pigment: CANOPY_GREEN,
-      density: 0.085,
-      bleed: 12,
+      density: 0.3,
+      opacity: 0.9,
+      bleed: 6,
       softness: 0.55,
-      roughness: 22,
+      roughness: 14,
       mottle: 0.6,
       granulation: 0.05,
     });
   }
-  paintBranches(sheet, [
-    ['0,1470 32,1340 20,1190', 18],
-    ['-30,300 70,250 170,236 300,222', 26],
-  ]);
-  paintTreeTrunk(sheet, [
-    '-30,2130 8,2020 4,1860 -30,1700 -70,1400 -70,1100',
-    '-20,1100 18,1380 34,1620 84,1800 88,1930 104,2050 150,2126',
-  ]);
-  paintTallGrass(sheet, '-20,2150 90,2146 200,2126', 100, 1);
-  for (const [x, y, rotation, density] of LEAF_SPRAYS) {
-    paintLeafSpray(transformSheet(sheet, { x, y, rotation }), density);
+  for (const [x, y] of centers) {
+    for (const rotation of SPRAY_ROTATIONS) {
+      const spray = transformSheet(sheet, {
+        x: x + random(-20, 20),
+        y: y + random(-10, 10),
+        rotation: rotation + random(-0.3, 0.3),
+        scale: 0.6,
+      });
+      paintLeafSpray(spray, random(0.6, 1.4));
+    }
   }
-  paintCicada(transformSheet(sheet, { x: 46, y: 1830, rotation: -0.05, scale: 0.85 }));
+  paintCicada(transformSheet(sheet, { x: 58, y: 1990, rotation: -0.05, scale: 1.05 }));
 }

@@ -2,7 +2,6 @@ import { LEAF_PRESSURE, paintStroke } from '../../engine/brush';
 import { GAMBOGE, INDIGO, INK, SAP_GREEN, mixPigments } from '../../engine/pigments';
 import type { Sheet } from '../../engine/sheet';
 import { sampleSpline, type Point } from '../../engine/spline';
-import type { Mask } from '../../engine/style';
 
 interface WillowFrond {
   x: number;
@@ -11,14 +10,13 @@ interface WillowFrond {
   /** Horizontal offset of the tip, in px. */
   sway: number;
   density: number;
-  mask?: Mask;
 }
 
 const LEAF_SPACING = 17;
 
 function paintLeaves(sheet: Sheet, stem: readonly Point[], frond: WillowFrond): void {
   const { random } = sheet;
-  const { length, sway, density, mask = null } = frond;
+  const { length, sway, density } = frond;
   const nodes = sampleSpline(stem, LEAF_SPACING).slice(2);
   for (const [index, [x, y]] of nodes.entries()) {
     if (random() < 0.2) continue;
@@ -39,14 +37,13 @@ function paintLeaves(sheet: Sheet, stem: readonly Point[], frond: WillowFrond): 
       bleed: 3,
       rim: 0.6,
       softness: density < 0.5 ? 0.45 : 0.1,
-      mask,
     });
   }
 }
 
 /** Paints a close-up frond that arches to the right from (`x`, `y`) and hangs `length` px. */
 export function paintWillowFrond(sheet: Sheet, frond: WillowFrond): void {
-  const { x, y, length, sway, density, mask = null } = frond;
+  const { x, y, length, sway, density } = frond;
   const arch = sheet.random(10, 50);
   const stem: Point[] = [
     [x, y],
@@ -62,7 +59,6 @@ export function paintWillowFrond(sheet: Sheet, frond: WillowFrond): void {
     bleed: 18,
     softness: 1,
     mottle: 0.8,
-    mask,
   });
   paintStroke(sheet, stem, {
     width: 3,
@@ -71,7 +67,6 @@ export function paintWillowFrond(sheet: Sheet, frond: WillowFrond): void {
     pressure: [1, 0.6, 0.3],
     dryness: 0.3,
     roughness: 0.7,
-    mask,
   });
   paintLeaves(sheet, stem, frond);
 }

@@ -1,5 +1,5 @@
-import { LEAF_PRESSURE, paintStroke } from '../../engine/brush';
-import { lerp } from '../../engine/math';
+import { LEAF_PRESSURE, paintStroke, paintWash } from '../../engine/brush';
+import { lerp, smoothstep } from '../../engine/math';
 import { GAMBOGE, type Pigment } from '../../engine/pigments';
 import type { Sheet } from '../../engine/sheet';
 import type { Point } from '../../engine/spline';
@@ -38,6 +38,22 @@ export function paintNightRipples(sheet: Sheet, topY: number, pigment: Pigment):
       dryness: [0.1, 0.45],
     });
   }
+}
+
+/** Paints rippled water that deepens from `horizonY` to the bottom of a backdrop. */
+export function paintNightWater(sheet: Sheet, horizonY: number, pigment: Pigment): void {
+  paintWash(sheet, `-20,${horizonY} 1190,${horizonY} 1190,2560 -20,2560`, {
+    isPolygon: true,
+    pigment,
+    opacity: 1,
+    load: (_, y) => lerp(0.62, 1.2, smoothstep(horizonY - 60, horizonY + 380, y)),
+    bleed: 5,
+    softness: 0.7,
+    roughness: 4,
+    mottle: 0.2,
+    granulation: 0.05,
+  });
+  paintNightRipples(sheet, horizonY + 14, pigment);
 }
 
 /** Paints the broken reflection of a light, which fades over `depth` units below the origin. */

@@ -108,7 +108,7 @@ export const en = {
     getName: (sticker: Sticker): string => sticker.englishName,
     formatLocked: (order: number): string => `Sticker ${order}, not earned yet`,
     formatRemaining: (answerCount: number): string =>
-      `${formatCount(answerCount, 'more right answer')} to a sticker`,
+      `${formatCount(answerCount, 'more right answer')} to go`,
     nextSticker: 'Next sticker',
     complete: 'You have them all!',
     openPoem: 'Read the poem',

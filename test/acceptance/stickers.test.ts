@@ -14,7 +14,7 @@ it('counts the earned stickers', () => {
 });
 
 it('shows the answers that remain until the next sticker', () => {
-  expect(screen.getByText('2 more right answers to a sticker')).toBeOnTheScreen();
+  expect(screen.getByText('2 more right answers to go')).toBeOnTheScreen();
 });
 
 it('shows an unearned sticker as a silhouette', () => {

@@ -1,5 +1,6 @@
 import type { Canvas } from '@napi-rs/canvas';
 
+import { themeColors } from '../../../src/theme/colors';
 import { checkContrast, checkTotalSize, type Artwork, type LimitCheck } from './artwork';
 import { measureMinimumContrast, type Region } from './contrast';
 import { decodeImage, encodeWebp } from './image';
@@ -8,7 +9,7 @@ import { createSheet, renderSheet, type Sheet } from './sheet';
 const BACKDROP_WIDTH = 1170;
 const BACKDROP_HEIGHT = 2532;
 const MAX_KILOBYTES = 140;
-const TEXT_COLOR = '#1D2F4A';
+const TEXT_COLOR = themeColors.text;
 
 interface TextZone {
   name: string;

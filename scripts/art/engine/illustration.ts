@@ -1,5 +1,6 @@
 import type { Canvas } from '@napi-rs/canvas';
 
+import { themeColors } from '../../../src/theme/colors';
 import type { RgbColor } from '../../colorContrast';
 import { checkContrast, checkTotalSize, type Artwork, type LimitCheck } from './artwork';
 import { measureMinimumContrast, type Region } from './contrast';
@@ -18,7 +19,7 @@ const OPAQUE_DENSITY = 0.06;
 /** WebP stores alpha losslessly, so fewer levels make a smaller file. */
 const ALPHA_STEP_COUNT = 8;
 const WEBP_QUALITY = 88;
-export const PAGE_COLOR = '#F6F0E1';
+export const PAGE_COLOR = themeColors.page;
 const FULL_REGION: Region = { left: 0, top: 0, right: 1, bottom: 1 };
 const MIN_TEXT_CONTRAST = 4.5;
 

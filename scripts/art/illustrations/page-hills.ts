@@ -1,3 +1,4 @@
+import { themeColors } from '../../../src/theme/colors';
 import { LEAF_PRESSURE, paintStroke, paintWash } from '../engine/brush';
 import { defineIllustration } from '../engine/illustration';
 import { clamp, lerp, smoothstep } from '../engine/math';
@@ -106,5 +107,5 @@ export const artwork = defineIllustration({
   height: HEIGHT,
   maxKilobytes: 30,
   paint: paintHills,
-  overlayTextColor: '#59637A',
+  overlayTextColor: themeColors.mutedText,
 });

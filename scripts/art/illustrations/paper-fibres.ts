@@ -1,5 +1,6 @@
 import { createCanvas, type Canvas } from '@napi-rs/canvas';
 
+import { themeColors } from '../../../src/theme/colors';
 import type { RgbColor } from '../../colorContrast';
 import { checkTotalSize, type Artwork } from '../engine/artwork';
 import { readAlpha } from '../engine/field';
@@ -10,7 +11,7 @@ import { createRandom } from '../engine/math';
 const WIDTH = 780;
 const HEIGHT = 1688;
 const MAX_KILOBYTES = 35;
-const SECONDARY_TEXT_COLOR = '#59637A';
+const SECONDARY_TEXT_COLOR = themeColors.mutedText;
 /** Selects lossless WebP; lossy encoding erases faint lines and leaves blocks. */
 const LOSSLESS_QUALITY = 100;
 /** Fewer tones make a smaller lossless file. */

@@ -4,6 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../components/controls/ActionButton';
+import { IconButton } from '../../components/controls/IconButton';
 import { ScreenContainer } from '../../components/layout/ScreenContainer';
 import { ButtonRow, ScreenFooter } from '../../components/layout/ScreenFooter';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
@@ -29,7 +30,7 @@ export function RoundResultScreen({ navigation }: ScreenProps<'RoundResult'>): R
   const rewards = useProgressStore((state) => state.rewards);
   const stickers = useRoundStickers(round.id);
   const startRound = useRoundStarter();
-  const isCompact = sizeClass === 'compact';
+  const homeAction = { label: result.home, icon: House, onPress: navigation.popToTop };
 
   function playAgain(): void {
     startRound(round.mode);
@@ -67,17 +68,15 @@ export function RoundResultScreen({ navigation }: ScreenProps<'RoundResult'>): R
           <ActionButton
             label={result.reviewMistakes}
             icon={NotebookPen}
-            isCompact={isCompact}
+
             isFlexible
             onPress={() => navigation.navigate('Mistakes')}
           />
-          <ActionButton
-            label={result.home}
-            icon={House}
-            isCompact={isCompact}
-            isFlexible
-            onPress={navigation.popToTop}
-          />
+          {sizeClass === 'compact' ? (
+            <IconButton {...homeAction} />
+          ) : (
+            <ActionButton {...homeAction} isFlexible />
+          )}
         </ButtonRow>
       </ScreenFooter>
     </ScreenContainer>

@@ -7,6 +7,7 @@ import { getStickerLine } from '../../content/collection';
 import type { Sticker } from '../../content/types';
 import { useStrings } from '../../services/ServicesContext';
 import { themeColors } from '../../theme/colors';
+import { useResponsiveMetrics } from '../../theme/responsiveMetrics';
 import { cardStyles } from '../../theme/tokens';
 
 const IMAGE_WIDTH_FRACTION = 0.86;
@@ -21,6 +22,7 @@ export function EarnedStickerSlot({
   onPress,
 }: EarnedSlotProps): ReactElement {
   const strings = useStrings();
+  const { sizeClass } = useResponsiveMetrics();
   const name = strings.stickers.getName(sticker);
   const date = strings.common.formatDate(new Date(earnedAt));
 
@@ -31,7 +33,7 @@ export function EarnedStickerSlot({
       style={[styles.slot, { width }]}
     >
       <SlotImage source={stickerImages[sticker.id].color} slotWidth={width} />
-      <AppText variant="caption" isCentered>
+      <AppText variant={sizeClass === 'compact' ? 'footnote' : 'caption'} isCentered>
         {name}
       </AppText>
       <SlotCaption text={getStickerLine(sticker).text} />

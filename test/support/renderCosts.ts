@@ -3,8 +3,14 @@ import { CHARACTER_DURATION_MS } from '../fakes/createFakeSpeech';
 import { createPlayedRound } from '../fakes/createPlayedRound';
 import { advanceTime, tapButton } from './app';
 import { createTestDevice } from './createTestDevice';
-import { answerCorrectly, answerIncorrectly, openPoem, startRound } from './flows';
-import { getHighlightedLines } from './queries';
+import {
+  answerCorrectly,
+  answerIncorrectly,
+  openPoem,
+  openReciteStep,
+  startRound,
+  tapCharacters,
+} from './flows';
 import {
   countCommits,
   countRenderedViews,
@@ -37,8 +43,10 @@ async function readPoemAndReturn() {
 }
 
 async function speakUntilHighlightChange() {
-  const [initialLine] = getHighlightedLines();
-  while (getHighlightedLines()[0] === initialLine) await advanceTime(CHARACTER_DURATION_MS);
+  const [initialHighlight] = getMountedViews('line-highlight');
+  while (getMountedViews('line-highlight')[0] === initialHighlight) {
+    await advanceTime(CHARACTER_DURATION_MS);
+  }
 }
 
 export const RENDER_COSTS: RenderCost[] = [
@@ -78,6 +86,28 @@ export const RENDER_COSTS: RenderCost[] = [
     limit: 2,
     steps: [openReader, () => tapButton('Listen'), speakUntilHighlightChange],
     getCount: () => countRenderedViews('verse-line', speakUntilHighlightChange),
+  },
+  {
+    name: 'Lines re-rendered by a Repeat highlight change',
+    limit: 2,
+    steps: [() => openReciteStep('咏鹅', 'Repeat')],
+    getCount: () => countRenderedViews('verse-line', () => tapButton('Next line')),
+  },
+  {
+    name: 'Lines re-rendered by a Hide some highlight change',
+    limit: 2,
+    steps: [
+      () => openReciteStep('静夜思', 'Hide some'),
+      () => tapButton('Listen'),
+      speakUntilHighlightChange,
+    ],
+    getCount: () => countRenderedViews('verse-line', speakUntilHighlightChange),
+  },
+  {
+    name: 'Lines re-rendered by a Test me highlight change',
+    limit: 2,
+    steps: [() => openReciteStep('静夜思', 'Test me'), () => tapCharacters('床前明月')],
+    getCount: () => countRenderedViews('verse-line', () => tapCharacters('光')),
   },
   {
     // The viewport shows four rows of two tiles; the limit allows one more row.

@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getPunctuatedLinePhrases, splitIntoCells } from '../../content/phrase';
 import type { Poem } from '../../content/types';
@@ -16,14 +16,14 @@ type Props = {
   isHighlighted: boolean;
   renderCell?(cellProps: CharacterCellProps, cellIndex: number): ReactElement;
   /** Makes the line one button, named with its whole text. */
-  onPress?(): void;
+  onPress?(lineIndex: number): void;
 };
 
 function renderPlainCell(cellProps: CharacterCellProps): ReactElement {
   return <CharacterCell {...cellProps} />;
 }
 
-export function VerseLine({
+export const VerseLine = memo(function VerseLine({
   poem,
   lineIndex,
   isHighlighted,
@@ -35,7 +35,10 @@ export function VerseLine({
   const phrase = getPunctuatedLinePhrases(poem)[lineIndex];
 
   const content = (
-    <View style={[styles.line, { width: contentWidth }, sizeClass !== 'compact' && styles.padded]}>
+    <View
+      testID={onPress ? undefined : 'verse-line'}
+      style={[styles.line, { width: contentWidth }, sizeClass !== 'compact' && styles.padded]}
+    >
       {isHighlighted && <LineHighlight />}
       {splitIntoCells(phrase).map((cell, cellIndex) => (
         <Fragment key={cellIndex}>
@@ -51,13 +54,13 @@ export function VerseLine({
       testID="verse-line"
       aria-label={phrase.text}
       accessibilityLanguage="zh-CN"
-      onPress={onPress}
+      onPress={() => onPress(lineIndex)}
       style={({ pressed }) => pressed && styles.pressed}
     >
       {content}
     </TapTarget>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { minHeight: touchTargetSizes.minimum, flexDirection: 'row', justifyContent: 'center' },

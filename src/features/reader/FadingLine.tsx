@@ -40,7 +40,7 @@ export const FadingLine = memo(function FadingLine({
       poem={poem}
       lineIndex={lineIndex}
       isHighlighted={isHighlighted}
-      onPress={() => onPress(lineIndex)}
+      onPress={onPress}
       renderCell={(cellProps, cellIndex) => (
         <Animated.View testID="fading-character" style={{ opacity: getOpacity(cellIndex) }}>
           <CharacterCell {...cellProps} />

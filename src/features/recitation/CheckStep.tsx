@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { PoemSheet } from '../../components/verse/PoemSheet';
 import { useServices, useStrings } from '../../services/ServicesContext';
 import { useProgressStore } from '../../state/stores';
-import { chooseCharacter, createCheck, getCheckResult } from './check';
+import { chooseCharacter, createCheck, getCheckResult, getRebuiltText } from './check';
 import { CheckLine } from './CheckLine';
 import { CheckOutcome } from './CheckOutcome';
 import { ChoiceGrid } from './ChoiceGrid';
@@ -57,7 +57,14 @@ export function CheckStep({ poem, player, onStepChange, onDone }: Props): ReactE
       <PoemSheet
         poem={poem}
         activeLineIndex={check.lineIndex}
-        renderLine={(lineIndex) => <CheckLine poem={poem} lineIndex={lineIndex} check={check} />}
+        renderLine={(lineIndex) => (
+          <CheckLine
+            poem={poem}
+            lineIndex={lineIndex}
+            rebuiltText={getRebuiltText(check, lineIndex)}
+            isHighlighted={lineIndex === check.lineIndex}
+          />
+        )}
       />
       <StepFooter instruction={recite.instructions.check} isVoiceMissing={player.isVoiceMissing}>
         <ChoiceGrid key={check.lineIndex} check={check} player={player} onChoose={handleChoice} />

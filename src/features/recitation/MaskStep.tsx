@@ -1,15 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { ActionButton } from '../../components/controls/ActionButton';
 import { ListenButton } from '../../components/controls/ListenButton';
 import { ButtonRow } from '../../components/layout/ScreenFooter';
 import { PoemSheet } from '../../components/verse/PoemSheet';
-import { VerseLine } from '../../components/verse/VerseLine';
 import type { Poem } from '../../content/types';
 import type { RandomSource } from '../../domain/random';
 import { useServices, useStrings } from '../../services/ServicesContext';
 import { createPoemUtterance } from '../../services/speech/utterance';
 import { revealCharacter, type Mask } from './mask';
-import { RevealableCell } from './RevealableCell';
+import { MaskedLine } from './MaskedLine';
 import { StepFooter } from './StepFooter';
 import { stepIcons, type ReciteStep, type StepProps } from './steps';
 
@@ -30,19 +29,18 @@ export function MaskStep({
   const { recite } = useStrings();
   const [mask, setMask] = useState(() => createMask(poem, random));
 
+  const handleReveal = useCallback((lineIndex: number, cellIndex: number) => {
+    setMask((currentMask) => revealCharacter(currentMask, lineIndex, cellIndex));
+  }, []);
+
   function renderLine(lineIndex: number): ReactElement {
     return (
-      <VerseLine
+      <MaskedLine
         poem={poem}
         lineIndex={lineIndex}
+        hiddenIndexes={mask[lineIndex]}
         isHighlighted={lineIndex === player.highlightIndex}
-        renderCell={(cellProps, cellIndex) => (
-          <RevealableCell
-            {...cellProps}
-            isHidden={mask[lineIndex].includes(cellIndex)}
-            onReveal={() => setMask(revealCharacter(mask, lineIndex, cellIndex))}
-          />
-        )}
+        onReveal={handleReveal}
       />
     );
   }

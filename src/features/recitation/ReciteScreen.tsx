@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { BackdropContainer } from '../../components/layout/BackdropContainer';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { getPoem } from '../../content/collection';
@@ -20,9 +20,7 @@ export function ReciteScreen({ navigation, route }: ScreenProps<'Recite'>): Reac
   const [step, setStep] = useState<ReciteStep>(isReview ? 'check' : 'repeat');
 
   // Opening the screen alone is not practice: an accidental tap would replace the poem in Today.
-  function handlePractice(): void {
-    void recordPractice(poemId);
-  }
+  const handlePractice = useCallback(() => void recordPractice(poemId), [recordPractice, poemId]);
 
   function changeStep(nextStep: ReciteStep): void {
     player.stopSpeech();

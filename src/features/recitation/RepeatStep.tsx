@@ -25,10 +25,13 @@ export function RepeatStep({ poem, player, onStepChange, onLineChange }: Props):
   );
   useVisibleEffect(speakCurrentLine);
 
-  function selectLine(lineIndex: number): void {
-    setCurrentLineIndex(lineIndex);
-    onLineChange();
-  }
+  const selectLine = useCallback(
+    (lineIndex: number) => {
+      setCurrentLineIndex(lineIndex);
+      onLineChange();
+    },
+    [onLineChange],
+  );
 
   const nextAction =
     currentLineIndex < poem.lines.length - 1
@@ -49,9 +52,7 @@ export function RepeatStep({ poem, player, onStepChange, onLineChange }: Props):
             poem={poem}
             lineIndex={lineIndex}
             isHighlighted={lineIndex === currentLineIndex}
-            onPress={
-              lineIndex === currentLineIndex ? speakCurrentLine : () => selectLine(lineIndex)
-            }
+            onPress={lineIndex === currentLineIndex ? speakCurrentLine : selectLine}
           />
         )}
       />

@@ -4,7 +4,7 @@ import { getLocales } from 'expo-localization';
 import * as MailComposer from 'expo-mail-composer';
 import * as Speech from 'expo-speech';
 import { openDatabaseAsync } from 'expo-sqlite';
-import { v4 as generateUuid } from 'uuid';
+import { v7 as generateUuid } from 'uuid';
 import { selectLocale } from '../locales/strings';
 import { createSqliteRepository } from '../storage/createSqliteRepository';
 import { createChimePlayer } from './createChimePlayer';
@@ -19,6 +19,7 @@ export function createDeviceServices(): Services {
     chime: createChimePlayer(Audio),
     clock: { now: () => new Date() },
     random: Math.random,
+    // Version 7 is time-ordered, so the id indexes stay in the order of their rows.
     generateId: generateUuid,
     locale: selectLocale(getLocales()[0].languageCode),
   };

@@ -104,6 +104,12 @@ describe('the iOS project', () => {
     expect(expoPlist).toMatch(/<key>EXUpdatesEnabled<\/key>\s*<false\/>/);
   });
 
+  test('writes a source map, which keeps debug tables out of the bundle', () => {
+    expect(readGeneratedFile('ios/Inkshore.xcodeproj/project.pbxproj')).toContain(
+      'SOURCEMAP_FILE = "$(SRCROOT)/main.jsbundle.map";',
+    );
+  });
+
   test('excludes Documents/SQLite from iCloud backup before React Native starts', () => {
     expect(readGeneratedFile('ios/Inkshore/AppDelegate.swift')).toMatch(
       /documentsDirectory.*"SQLite".*isExcludedFromBackup = true.*setResourceValues.*startReactNative/s,

@@ -67,7 +67,9 @@ const ACTIONS = {
   },
   failOneStatement({ device }) {
     let remainingCount = getRandomInteger(0, 12, device.random);
-    device.database.onStatement = () => {
+    device.database.onStatement = (source) => {
+      // This PRAGMA does no I/O, so a disk failure cannot affect it.
+      if (source.startsWith('PRAGMA foreign_keys')) return;
       if (remainingCount-- === 0) throw new Error('Simulated disk failure');
     };
   },

@@ -84,6 +84,12 @@ it('enforces foreign keys', async () => {
   await expect(database.execAsync('DELETE FROM quiz_round')).rejects.toThrow('FOREIGN KEY');
 });
 
+it('enforces foreign keys again after a reset', async () => {
+  const { database, repository } = await openSeededRepository();
+  await repository.resetProgress();
+  expect(database.selectRows('PRAGMA foreign_keys')).toEqual([{ foreign_keys: 1 }]);
+});
+
 it('keeps the first time of a repeated read mark', async () => {
   const { database, repository } = await openSeededRepository();
   await repository.saveReadMark('yong-e', '2027-02-01T00:00:00.000Z');

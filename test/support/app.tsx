@@ -32,7 +32,7 @@ export function setReducedMotion(isEnabled: boolean) {
   jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(isEnabled);
 }
 
-function PhoneInsetsProvider({ children }) {
+export function PhoneInsetsProvider({ children }) {
   return <SafeAreaProvider initialMetrics={PHONE_METRICS}>{children}</SafeAreaProvider>;
 }
 

@@ -1,21 +1,11 @@
 import { render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { AccessibilityInfo, Animated, BackHandler, Dimensions, Keyboard } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../App';
 import type { Services } from '../../src/services/Services';
-import { advanceTime, appStateListeners, setReducedMotion } from './app';
-
-const PHONE_METRICS = {
-  frame: { x: 0, y: 0, width: 390, height: 844 },
-  insets: { top: 47, bottom: 34, left: 0, right: 0 },
-};
+import { advanceTime, appStateListeners, PhoneInsetsProvider, setReducedMotion } from './app';
 
 let commitCount = 0;
-
-function PhoneInsetsProvider({ children }) {
-  return <SafeAreaProvider initialMetrics={PHONE_METRICS}>{children}</SafeAreaProvider>;
-}
 
 /** Launches the app with full motion and with the animation drivers that it requests. */
 export async function launchProfiledApp(services: Services) {

@@ -21,10 +21,12 @@ type ShoreLayout = {
 };
 
 export function useShoreLayout(): ShoreLayout {
-  const { windowWidth, windowHeight, shoreWidth, sizeClass, topInset } = useResponsiveMetrics();
+  const { windowWidth, windowHeight, shoreWidth, sizeClass, topInset, bottomInset, buttonHeight } =
+    useResponsiveMetrics();
   const { minTileWidth, minTileHeight } = SIZES[sizeClass];
   const sceneHeight = topInset + SIZES[sizeClass].sceneHeight;
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(shoreWidth / minTileWidth));
+  const visibleGridHeight = windowHeight - sceneHeight - buttonHeight - bottomInset;
 
   return {
     sceneHeight,
@@ -32,6 +34,6 @@ export function useShoreLayout(): ShoreLayout {
     columnCount,
     tileWidth: (shoreWidth - (columnCount - 1) * TILE_GAP) / columnCount,
     minTileHeight,
-    visibleRowCount: Math.ceil((windowHeight - sceneHeight) / (minTileHeight + TILE_GAP)),
+    visibleRowCount: Math.max(1, Math.ceil(visibleGridHeight / (minTileHeight + TILE_GAP))),
   };
 }

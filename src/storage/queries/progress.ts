@@ -42,16 +42,22 @@ export async function saveReadMark(
   );
 }
 
-export function resetProgress(database: SqlDatabase): Promise<void> {
-  return database.withTransactionAsync(() =>
-    database.execAsync(`
-      DELETE FROM mistake;
-      DELETE FROM quiz_answer;
-      DELETE FROM sticker_award;
-      DELETE FROM quiz_round;
-      DELETE FROM counter;
-      DELETE FROM read_mark;
-      DELETE FROM recitation;
-    `),
-  );
+const DELETE_PROGRESS = `
+  DELETE FROM mistake;
+  DELETE FROM quiz_answer;
+  DELETE FROM sticker_award;
+  DELETE FROM quiz_round;
+  DELETE FROM counter;
+  DELETE FROM read_mark;
+  DELETE FROM recitation;
+`;
+
+export async function resetProgress(database: SqlDatabase): Promise<void> {
+  // Without foreign key checks, SQLite truncates each table instead of deleting row by row.
+  await database.execAsync('PRAGMA foreign_keys = OFF');
+  try {
+    await database.withTransactionAsync(() => database.execAsync(DELETE_PROGRESS));
+  } finally {
+    await database.execAsync('PRAGMA foreign_keys = ON');
+  }
 }

@@ -4,19 +4,13 @@ import { StyleSheet } from 'react-native';
 import { useResponsiveMetrics } from '../../theme/responsiveMetrics';
 import { touchTargetSizes } from '../../theme/tokens';
 import { AppText } from '../AppText';
-import { buttonAppearances, type ButtonVariant } from './buttonAppearances';
+import { buttonAppearances, type ButtonProps } from './buttonAppearances';
 import { PressableCard } from './PressableCard';
 
-type Props = {
-  label: string;
+type Props = ButtonProps & {
   icon?: LucideIcon;
-  isIconFilled?: boolean;
-  variant?: ButtonVariant;
-  isCompact?: boolean;
-  isDisabled?: boolean;
   /** Takes the remaining width of a row. */
   isFlexible?: boolean;
-  onPress(): void;
 };
 
 export function ActionButton({

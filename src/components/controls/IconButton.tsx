@@ -3,19 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useResponsiveMetrics } from '../../theme/responsiveMetrics';
 import { touchTargetSizes } from '../../theme/tokens';
-import { buttonAppearances, type ButtonVariant } from './buttonAppearances';
+import { buttonAppearances, type ButtonProps } from './buttonAppearances';
 import { PressableCard } from './PressableCard';
 
-type Props = {
-  /** The accessible name. */
-  label: string;
-  icon: LucideIcon;
-  isIconFilled?: boolean;
-  variant?: ButtonVariant;
-  isCompact?: boolean;
-  isDisabled?: boolean;
-  onPress(): void;
-};
+type Props = ButtonProps & { icon: LucideIcon };
 
 export function IconButton({
   label,

@@ -4,6 +4,16 @@ import { cardStyles } from '../../theme/tokens';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'destructive';
 
+export type ButtonProps = {
+  /** Also the accessible name. */
+  label: string;
+  variant?: ButtonVariant;
+  isIconFilled?: boolean;
+  isCompact?: boolean;
+  isDisabled?: boolean;
+  onPress(): void;
+};
+
 type ButtonAppearance = { cardStyle: ViewStyle; contentColor: string };
 
 export const buttonAppearances: Record<ButtonVariant | 'disabled', ButtonAppearance> = {

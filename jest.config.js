@@ -9,6 +9,7 @@ function createPlatformProject(platform, testDirectories) {
     preset: `jest-expo/${platform}`,
     testMatch: testDirectories.map((directory) => `<rootDir>/${directory}/**/*.test.{ts,tsx}`),
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    transform: { '\\.(webp|wav)$': '<rootDir>/test/support/assetTransformer.js' },
     // Jest cannot load the .mjs build that lucide-react-native exports for React Native.
     moduleNameMapper: {
       '^lucide-react-native/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/$1.js',

@@ -3,7 +3,7 @@ import { createSeededRandom } from '../src/domain/random';
 import { createDeviceServices } from '../src/services/createDeviceServices';
 import type { Services } from '../src/services/Services';
 import { createFakeMail } from '../test/fakes/createFakeMail';
-import { createFakeSpeech, MANDARIN_VOICE } from '../test/fakes/createFakeSpeech';
+import { createFakeSpeech, ENGLISH_VOICE, MANDARIN_VOICE } from '../test/fakes/createFakeSpeech';
 import { loadScenario } from './scenarios';
 
 /** Starts from the device services and replaces those that the URL `parameters` name. */
@@ -14,7 +14,7 @@ export async function createPreviewServices(parameters: URLSearchParams): Promis
     LOCALES.find((locale) => locale === parameters.get('locale')) ?? services.locale;
 
   if (parameters.get('speech') !== 'system') {
-    const voices = parameters.get('speech') === 'missing' ? [] : [MANDARIN_VOICE];
+    const voices = parameters.get('speech') === 'missing' ? [ENGLISH_VOICE] : [MANDARIN_VOICE];
     services.speech = createFakeSpeech(voices, (text) => console.log(`speech: ${text}`));
   }
   if (parameters.has('seed')) services.random = createSeededRandom(Number(parameters.get('seed')));

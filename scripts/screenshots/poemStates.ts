@@ -31,7 +31,7 @@ function openReciteStep(poemId: string, step: keyof Strings['recite']['steps']):
   ];
 }
 
-const tapWrongCharacter: Step = (driver) =>
+const tapIncorrectCharacter: Step = (driver) =>
   driver.tapElement(
     driver
       .getVisible('character-choice')
@@ -84,7 +84,7 @@ export const poemStates: Record<string, ScreenState> = {
       tapButton(({ recite }) => recite.hiddenCharacter),
     ],
   },
-  'recite-check': { steps: [...openCheck, rebuildFirstLine, tapWrongCharacter] },
+  'recite-check': { steps: [...openCheck, rebuildFirstLine, tapIncorrectCharacter] },
   'recite-check-longest': {
     steps: [...openReciteStep(LONGEST_POEM_ID, 'check'), (driver) => driver.tapCharacters('剑外')],
   },
@@ -92,10 +92,10 @@ export const poemStates: Record<string, ScreenState> = {
   'recite-try-again': {
     steps: [
       ...openCheck,
-      tapWrongCharacter,
+      tapIncorrectCharacter,
       rebuildFirstLine,
-      tapWrongCharacter,
-      tapWrongCharacter,
+      tapIncorrectCharacter,
+      tapIncorrectCharacter,
       rebuildOtherLines,
     ],
   },

@@ -10,13 +10,13 @@ const BADGES = {
   incorrect: { Icon: XMark, backgroundColor: themeColors.incorrectOutline },
 };
 
-export type Verdict = keyof typeof BADGES;
+export type AnswerStatus = keyof typeof BADGES;
 
-type Props = { verdict: Verdict };
+type Props = { status: AnswerStatus };
 
-/** A tick or a cross, so that colour does not carry the verdict alone. */
-export function AnswerBadge({ verdict }: Props): ReactElement {
-  const { Icon, backgroundColor } = BADGES[verdict];
+/** A tick or a cross, so that colour does not carry the status alone. */
+export function AnswerBadge({ status }: Props): ReactElement {
+  const { Icon, backgroundColor } = BADGES[status];
   return (
     <View aria-hidden style={[styles.badge, { backgroundColor }]}>
       <Icon size={14} strokeWidth={3.5} color={themeColors.inverseText} />

@@ -1,9 +1,20 @@
 import type { Phrase } from '../content/phrase';
 import { selectRandomItem, type RandomSource } from './random';
 
+/** In a line, the tone of these depends on the next syllable. Spoken alone, it does not. */
+const ISOLATED_READINGS: Partial<Record<string, string>> = { 一: 'yī', 不: 'bù' };
+
+function getSpokenReading({ text, pinyin }: Phrase): string {
+  return ISOLATED_READINGS[text] ?? pinyin;
+}
+
 /** Homophones count as equal, because a child who cannot read chooses by sound. */
 function areDistinguishable(first: Phrase, second: Phrase): boolean {
-  return first.text !== second.text && first.pinyin !== second.pinyin;
+  return (
+    first.text !== second.text &&
+    first.pinyin !== second.pinyin &&
+    getSpokenReading(first) !== getSpokenReading(second)
+  );
 }
 
 /** Samples `count` of `candidates` that differ from `answers` and from each other. */

@@ -50,7 +50,7 @@ export const en = {
     silentRepeatInstruction: 'Read the gold line out loud.',
     nextLine: 'Next line',
     hiddenCharacter: 'Show hidden character',
-    wrongCharacter: 'Not that one. Try another.',
+    incorrectCharacter: 'Not that one. Try another.',
     passed: 'You know it by heart!',
     formatNextReview: (date: string): string => `Say it again on ${date}.`,
     failed: 'Nearly there!',

@@ -42,7 +42,7 @@ export const zhCN: typeof en = {
     silentRepeatInstruction: '大声读出金色的这一句。',
     nextLine: '下一句',
     hiddenCharacter: '显示遮住的字',
-    wrongCharacter: '不是这个字，再试试。',
+    incorrectCharacter: '不是这个字，再试试。',
     passed: '这首诗你会背啦！',
     formatNextReview: (date) => `${date}再来复习。`,
     failed: '就差一点点！',

@@ -25,7 +25,8 @@ export type ProgressState = StoredProgress & {
   markPoemRead(poemId: string): Promise<void>;
   recordPractice(poemId: string, checkResult?: CheckResult): Promise<void>;
   recordRound(round: QuizRound): Promise<void>;
-  retryFailedWrites(): Promise<void>;
+  /** Repeats the failed writes, and then the start-up read if it failed. */
+  retryFailedCalls(): Promise<void>;
 
   // The parent's actions reject when the write fails, and then change nothing.
   changeLevel(level: Level): Promise<void>;
@@ -42,6 +43,7 @@ const EMPTY_ROUND_TOTALS = { roundCount: 0, correctCount: 0 };
 
 export function createProgressStore({ repository, clock }: Services): StoreApi<ProgressState> {
   const writeQueue = createWriteQueue();
+  let hasReadFailed = false;
 
   return createStore<ProgressState>((set, get) => {
     function saveWithRetry(...writes: Write[]): Promise<void> {
@@ -49,6 +51,12 @@ export function createProgressStore({ repository, clock }: Services): StoreApi<P
         () => set({ hasUnsavedChanges: false }),
         () => set({ hasUnsavedChanges: true }),
       );
+    }
+
+    async function readProgress(): Promise<void> {
+      const progress = await repository.loadProgress().catch(() => null);
+      hasReadFailed = progress === null;
+      set({ ...progress, isLoaded: true });
     }
 
     return {
@@ -59,13 +67,12 @@ export function createProgressStore({ repository, clock }: Services): StoreApi<P
       roundTotals: null,
 
       async loadProgress() {
-        const progress = await repository.loadProgress().catch(() => EMPTY_PROGRESS);
-        set({ ...progress, isLoaded: true });
+        await readProgress();
         await saveWithRetry(() => repository.abandonRoundsInProgress());
       },
 
       async loadRoundTotals() {
-        await get().retryFailedWrites();
+        await get().retryFailedCalls();
         const roundTotals = await repository
           .loadFinishedRoundTotals()
           .catch(() => EMPTY_ROUND_TOTALS);
@@ -90,7 +97,10 @@ export function createProgressStore({ repository, clock }: Services): StoreApi<P
         return saveWithRetry(async () => set({ rewards: await repository.saveRound(round) }));
       },
 
-      retryFailedWrites: () => saveWithRetry(),
+      async retryFailedCalls() {
+        await saveWithRetry();
+        if (hasReadFailed && !get().hasUnsavedChanges) await readProgress();
+      },
 
       async changeLevel(level) {
         await repository.saveLevel(level, clock.now().toISOString());

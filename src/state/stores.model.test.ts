@@ -27,10 +27,10 @@ async function tapOption(system, isCorrect, tapCount) {
   const { options, correct } = getState().round.questions[getState().round.questionIndex];
   const chosen = options.find((option) => (option === correct) === isCorrect);
   await Promise.all(Array.from({ length: tapCount }, () => getState().chooseOption(chosen)));
-  system.expectedVerdicts.push(isCorrect);
+  system.expectedIsCorrectValues.push(isCorrect);
 }
 
-function loadVerdicts({ device }) {
+function loadIsCorrectValues({ device }) {
   return device.database
     .selectRows('SELECT is_correct FROM quiz_answer ORDER BY rowid')
     .map((row) => row.is_correct === 1);
@@ -44,7 +44,7 @@ const ACTIONS = {
   async restartApp(system) {
     // Answers that were reported as unsaved end with the process.
     if (system.stores.progress.getState().hasUnsavedChanges)
-      system.expectedVerdicts = loadVerdicts(system);
+      system.expectedIsCorrectValues = loadIsCorrectValues(system);
     await startApp(system);
   },
   changeLevel: ({ stores, device }) =>
@@ -56,7 +56,7 @@ const ACTIONS = {
       // Settings can be reached only after leaving the round.
       await ACTIONS.leaveRound(system);
       await system.stores.progress.getState().resetProgress();
-      system.expectedVerdicts = [];
+      system.expectedIsCorrectValues = [];
     }),
   changeClock({ device }) {
     const date = new Date(getRandomInteger(2020, 2035, device.random), 0);
@@ -91,7 +91,7 @@ const actionName = fastCheck.oneof(
 function checkAfterEveryAction(checkInvariant) {
   const actionNames = fastCheck.array(actionName, { maxLength: 200, size: 'max' });
   const property = fastCheck.asyncProperty(actionNames, async (names) => {
-    const system = { device: await createTestDevice(), expectedVerdicts: [] };
+    const system = { device: await createTestDevice(), expectedIsCorrectValues: [] };
     await startApp(system);
     for (const name of names) {
       await ACTIONS[name](system);
@@ -103,23 +103,23 @@ function checkAfterEveryAction(checkInvariant) {
 
 it('stores each answer once, and all of them unless a save error is shown', () =>
   checkAfterEveryAction((system) => {
-    const verdicts = loadVerdicts(system);
+    const isCorrectValues = loadIsCorrectValues(system);
     const expectedCount = system.stores.progress.getState().hasUnsavedChanges
-      ? verdicts.length
+      ? isCorrectValues.length
       : Infinity;
-    expect(verdicts).toEqual(system.expectedVerdicts.slice(0, expectedCount));
+    expect(isCorrectValues).toEqual(system.expectedIsCorrectValues.slice(0, expectedCount));
   }));
 
 it('keeps the counter equal to the number of correct answers', () =>
   checkAfterEveryAction((system, { selectRows }) => {
     expect(selectRows('SELECT value FROM counter').at(0)?.value ?? 0).toBe(
-      loadVerdicts(system).filter(Boolean).length,
+      loadIsCorrectValues(system).filter(Boolean).length,
     );
   }));
 
 it('keeps one sticker per five correct answers, in order', () =>
   checkAfterEveryAction((system, { selectRows }) => {
-    const expectedCount = Math.floor(loadVerdicts(system).filter(Boolean).length / 5);
+    const expectedCount = Math.floor(loadIsCorrectValues(system).filter(Boolean).length / 5);
     const expectedRows = collection.stickers
       .slice(0, expectedCount)
       .map(({ id }) => ({ sticker_id: id }));

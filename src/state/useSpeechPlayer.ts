@@ -1,4 +1,5 @@
 import { useCallback, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 import type { Utterance } from '../services/speech/utterance';
 import { useVoiceStore } from './stores';
 import { useVisibleEffect } from './useVisibleEffect';
@@ -9,7 +10,7 @@ export type SpeechPlayer = {
   isVoiceMissing: boolean;
   isSpeaking: boolean;
   highlightIndex: number | null;
-  /** Interrupts any speech, then speaks `utterances` in order. Does nothing without a voice. */
+  /** Interrupts any speech, then speaks `utterances` in order. Needs a voice and the foreground. */
   startSpeech(...utterances: Utterance[]): void;
   stopSpeech(): void;
 };
@@ -28,7 +29,7 @@ export function useSpeechPlayer(): SpeechPlayer {
 
   const startSpeech = useCallback(
     (...utterances: Utterance[]) => {
-      if (voiceId === null) return;
+      if (voiceId === null || AppState.currentState === 'background') return;
       stopSpeech();
       setIsSpeaking(true);
       cancelSpeechRef.current = speakExclusively(voiceId, utterances, {

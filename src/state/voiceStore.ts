@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { ignoreFailure } from '../services/ignoreFailure';
 import type { Services } from '../services/Services';
 import { findOfflineVoice } from '../services/speech/findOfflineVoice';
+import { queryVoices } from '../services/speech/queryVoices';
 import type { UtteranceListeners } from '../services/speech/startUtterance';
 import { startUtteranceSequence } from '../services/speech/startUtteranceSequence';
 import type { Utterance } from '../services/speech/utterance';
@@ -33,7 +34,7 @@ export function createVoiceStore({ speech }: Services): StoreApi<VoiceState> {
     async refreshVoice() {
       const timeout = setTimeout(() => set({ hasQueried: true }), VOICE_QUERY_TIMEOUT_MS);
       await ignoreFailure(async () => {
-        const voices = await speech.getAvailableVoicesAsync();
+        const voices = await queryVoices(speech);
         clearTimeout(timeout);
         set({ voiceId: findOfflineVoice(voices)?.identifier ?? null, hasQueried: true });
       });

@@ -29,7 +29,7 @@ export type Mistake = {
 
 export type FinishedRoundTotals = { roundCount: number; correctCount: number };
 
-/** Every write is atomic: when it rejects, nothing was stored. */
+/** Every write is atomic, and safe to repeat after it rejects. */
 export type ProgressRepository = {
   loadProgress(): Promise<StoredProgress>;
   loadFinishedRoundTotals(): Promise<FinishedRoundTotals>;

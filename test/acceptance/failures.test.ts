@@ -134,6 +134,13 @@ describe('after a failed start-up read', () => {
     expect(screen.getByLabelText('Accuracy: —')).toBeOnTheScreen();
   });
 
+  it('the progress appears on the next foreground once reads recover', async () => {
+    device.faults.read = false;
+    await changeAppState('active');
+    await tapButton('Stickers');
+    expect(screen.getByText('1/12')).toBeOnTheScreen();
+  });
+
   it('a correct answer adds to the stored counter', async () => {
     await startRound();
     await answerCorrectly();

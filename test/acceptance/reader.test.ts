@@ -132,6 +132,16 @@ describe('follow-along', () => {
   });
 });
 
+it('shows the backdrop of the current poem', async () => {
+  await launchFreshApp();
+  await openPoem('咏鹅');
+  await tapButton('Next poem');
+  expect(screen.getByTestId('backdrop', { includeHiddenElements: true })).toHaveProp(
+    'source',
+    'moonlit-night.webp',
+  );
+});
+
 it('adds a wash behind text that extends below the pale area of the backdrop', async () => {
   await launchFreshApp();
   await openPoem('静夜思');

@@ -102,6 +102,15 @@ describe('mail failure', () => {
     expect(getButton('Submit')).toBeDisabled();
   });
 
+  it('opens no composer after the parent has left during a slow availability check', async () => {
+    const { mail } = await launchFreshApp();
+    mail.isAvailableAsync = () => new Promise((resolve) => setTimeout(resolve, 2000, true));
+    await submitReport('Too quiet');
+    await tapButton('Back');
+    await advanceTime(2000);
+    expect(mail.drafts).toEqual([]);
+  });
+
   it('keeps the screen usable when composeAsync never settles', async () => {
     await launchFreshApp({
       mail: { ...createFakeMail(), composeAsync: () => new Promise(() => {}) },

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { createFakeSpeech, MANDARIN_VOICE } from '../fakes/createFakeSpeech';
+import { createFakeSpeech, ENGLISH_VOICE, MANDARIN_VOICE } from '../fakes/createFakeSpeech';
 import { advanceTime, changeAppState, launchFreshApp, repeatTap, tapButton } from '../support/app';
 import { openPoem } from '../support/flows';
 import { getButton } from '../support/queries';
@@ -35,7 +35,7 @@ describe('voice query', () => {
   });
 
   it('disables the speaker without a Chinese voice', async () => {
-    speech.voices = [{ identifier: 'samantha', language: 'en-US' }];
+    speech.voices = [ENGLISH_VOICE];
     await openReader();
     expect(getButton('Listen')).toBeDisabled();
   });
@@ -65,6 +65,13 @@ describe('voice query', () => {
     expect(getButton('Listen')).toBeEnabled();
   });
 
+  it('runs again after an empty first result', async () => {
+    jest.spyOn(speech, 'getAvailableVoicesAsync').mockResolvedValueOnce([]);
+    await openReader();
+    await advanceTime(1000);
+    expect(getButton('Listen')).toBeEnabled();
+  });
+
   it('accepts a result after the timeout', async () => {
     speech.getAvailableVoicesAsync = queryVoicesSlowly;
     await openReader();
@@ -73,7 +80,7 @@ describe('voice query', () => {
   });
 
   it('finds a voice that was installed while the app was in the background', async () => {
-    speech.voices = [];
+    speech.voices = [ENGLISH_VOICE];
     await openReader();
     await changeAppState('background');
     speech.voices = [MANDARIN_VOICE];
@@ -84,7 +91,7 @@ describe('voice query', () => {
   it('detects a voice that was removed while the app was in the background', async () => {
     await startListening();
     await changeAppState('background');
-    speech.voices = [];
+    speech.voices = [ENGLISH_VOICE];
     await changeAppState('active');
     expect(getButton('Listen')).toBeDisabled();
   });

@@ -5,6 +5,7 @@ import type {
 } from '../../src/services/speech/SpeechEngine';
 
 export const MANDARIN_VOICE: SpeechVoice = { identifier: 'cmn-cn-x-ccc-local', language: 'zh-CN' };
+export const ENGLISH_VOICE: SpeechVoice = { identifier: 'en-us-x-sfg-local', language: 'en-US' };
 export const CHARACTER_DURATION_MS = 300;
 
 type SpeakCall = { text: string; options: SpeakOptions };
@@ -45,6 +46,7 @@ export function createFakeSpeech(
     getAvailableVoicesAsync: async () => speech.voices,
 
     speak(text, options) {
+      // A real engine would queue the text behind the active one. Refusing it exposes the overlap.
       if (speech.activeCall) throw new Error(`speak("${text}") overlaps an active utterance`);
       speech.activeCall = { text, options };
       speech.calls.push(speech.activeCall);

@@ -23,7 +23,7 @@ const FRAME_DURATION_MS = 16;
 type RenderCost = {
   name: string;
   limit: number;
-  /** Lead from the Shore to the state in which `getCount` starts. */
+  /** Navigation steps that run before `getCount`. */
   steps: (() => Promise<void>)[];
   getCount(): number | Promise<number>;
 };
@@ -110,15 +110,14 @@ export const RENDER_COSTS: RenderCost[] = [
     getCount: () => countRenderedViews('verse-line', () => tapCharacters('光')),
   },
   {
-    // The viewport shows four rows of two tiles; the limit allows one more row.
     name: 'Tiles mounted at first paint, of 45',
-    limit: 10,
+    limit: 6,
     steps: [],
     getCount: () => getMountedViews('verse-tile').length,
   },
   {
     name: 'Mistake rows mounted at first paint, of 24',
-    limit: 5,
+    limit: 3,
     steps: [() => tapButton('Mistakes')],
     getCount: () => getMountedViews('mistake-row').length,
   },

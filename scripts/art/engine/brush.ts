@@ -41,7 +41,7 @@ function rasterizePolygon(vertices: readonly Point[], style: WashStyle): Mark {
     if (coverage === 0) return;
     const x = mark.left + (index % mark.width);
     const y = mark.top + Math.floor(index / mark.width);
-    mark.amount[index] = coverage * (typeof load === 'number' ? load : load(x, y));
+    mark.pigmentLoad[index] = coverage * (typeof load === 'number' ? load : load(x, y));
   });
   return mark;
 }

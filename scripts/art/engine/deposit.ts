@@ -14,7 +14,7 @@ export interface Mark {
   /** Contact between brush and paper, in [0, 1]. */
   readonly coverage: Float32Array;
   /** Pigment load. */
-  readonly amount: Float32Array;
+  readonly pigmentLoad: Float32Array;
 }
 
 /** Creates an empty mark that extends `radius` px, plus room for diffusion, around `points`. */
@@ -27,8 +27,8 @@ export function createMark(points: readonly Point[], radius: number, style: Mark
   const width = Math.ceil(Math.max(...xCoordinates) + margin) - left;
   const height = Math.ceil(Math.max(...yCoordinates) + margin) - top;
   const coverage = new Float32Array(width * height);
-  const amount = new Float32Array(width * height);
-  return { left, top, width, height, coverage, amount };
+  const pigmentLoad = new Float32Array(width * height);
+  return { left, top, width, height, coverage, pigmentLoad };
 }
 
 /** Calls `visit` for each pixel of `mark` that lies inside `sheet`. */
@@ -82,13 +82,13 @@ export function depositMark(sheet: Sheet, mark: Mark, style: MarkStyle): Mask {
   const tipPigment = style.tipPigment ?? pigment;
   const phase = sheet.random(0, 200);
   const coverage = warpField(sheet, mark, mark.coverage, style.roughness);
-  const amount = warpField(sheet, mark, mark.amount, style.roughness);
+  const pigmentLoad = warpField(sheet, mark, mark.pigmentLoad, style.roughness);
   const interior = blurField(coverage, width, height, 3);
-  const water = blurField(coverage, width, height, style.bleed);
-  const diffused = blurField(amount, width, height, style.bleed);
+  const blurredCoverage = blurField(coverage, width, height, style.bleed);
+  const diffused = blurField(pigmentLoad, width, height, style.bleed);
 
   visitPixels(sheet, mark, (index, sheetIndex, x, y) => {
-    if (water[index] < 0.002) return;
+    if (blurredCoverage[index] < 0.002) return;
     const visibility = mask ? mask(x, y) : 1;
     if (visibility === 0) return;
 
@@ -97,23 +97,25 @@ export function depositMark(sheet: Sheet, mark: Mark, style: MarkStyle): Mask {
     const absorbency = fibre * 1.1 + grain * 0.4 + sheet.warpX[sheetIndex] * 0.7;
     const variation = sampleFractal(x / 70 + phase, y / 70 + phase, 5);
 
-    const wetFront = smoothstep(0.1, 0.3, water[index] * (1 + absorbency + variation));
-    const fringe = wetFront * (1 - coverage[index]) * (diffused[index] / water[index]) * halo;
+    const wetFront = smoothstep(0.1, 0.3, blurredCoverage[index] * (1 + absorbency + variation));
+    const fringe =
+      wetFront * (1 - coverage[index]) * (diffused[index] / blurredCoverage[index]) * halo;
     const edge = Math.max(0, coverage[index] - interior[index]);
-    const hardLoad = amount[index] * (1 + 2 * rim * edge) + fringe;
-    const softLoad = diffused[index] * Math.max(0, 1 + 0.55 * absorbency * (1 - water[index]));
+    const hardLoad = pigmentLoad[index] * (1 + 2 * rim * edge) + fringe;
+    const softLoad =
+      diffused[index] * Math.max(0, 1 + 0.55 * absorbency * (1 - blurredCoverage[index]));
     const softness = sampleSoftness(style.softness, x, y, phase);
     const load = lerp(hardLoad, softLoad, softness) * Math.exp(mottle * variation);
 
     let density = visibility * style.density * load * (1 + granulation * (grain - 1.5 * fibre));
     if (resist) {
       density *= 1 - 0.78 * resist[sheetIndex];
-      const saturation = smoothstep(0.25, 0.5, water[index] + 0.1 * absorbency);
+      const saturation = smoothstep(0.25, 0.5, blurredCoverage[index] + 0.1 * absorbency);
       resist[sheetIndex] = Math.max(resist[sheetIndex], saturation);
     }
 
     const retainedFraction =
-      1 - opacity * visibility * lerp(coverage[index], water[index], softness);
+      1 - opacity * visibility * lerp(coverage[index], blurredCoverage[index], softness);
     const tipFraction = smoothstep(0.6, 1.6, load);
     for (let channel = 0; channel < 3; channel++) {
       const offset = sheetIndex * 3 + channel;

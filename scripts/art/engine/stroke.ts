@@ -97,7 +97,7 @@ export function rasterizeStroke(
     const sideLoad = Math.exp(1.2 * side * lateral - 0.3 * Math.abs(side));
     const bristleLoad = (1 + streak * contact) * lerp(0.55, 1, smoothstep(0, 0.7, supply));
     mark.coverage[index] = coverage;
-    mark.amount[index] = coverage * sampleProfile(load, fraction) * sideLoad * bristleLoad;
+    mark.pigmentLoad[index] = coverage * sampleProfile(load, fraction) * sideLoad * bristleLoad;
   });
   return mark;
 }

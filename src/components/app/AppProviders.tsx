@@ -16,8 +16,8 @@ export function AppProviders({ services, children }: Props): ReactElement {
 
   // The system may end a backgrounded app, which would lose its failed writes.
   useEffect(() => {
-    const { retryFailedWrites } = stores.progress.getState();
-    const subscription = AppState.addEventListener('change', retryFailedWrites);
+    const { retryFailedCalls } = stores.progress.getState();
+    const subscription = AppState.addEventListener('change', retryFailedCalls);
     return () => subscription.remove();
   }, [stores]);
 

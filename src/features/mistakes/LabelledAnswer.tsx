@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AnswerBadge, type Verdict } from '../../components/AnswerBadge';
+import { AnswerBadge, type AnswerStatus } from '../../components/AnswerBadge';
 import { AppText } from '../../components/AppText';
 import { PinyinText } from '../../components/verse/PinyinText';
 import type { Phrase } from '../../content/phrase';
@@ -9,7 +9,7 @@ import { themeColors } from '../../theme/colors';
 import { borderRadii } from '../../theme/tokens';
 import { useResponsiveMetrics } from '../../theme/responsiveMetrics';
 
-const VERDICT_COLORS = {
+const STATUS_COLORS = {
   correct: { fill: themeColors.correctFill, text: themeColors.correctText },
   incorrect: { fill: themeColors.incorrectFill, text: themeColors.incorrectText },
 };
@@ -17,23 +17,20 @@ const CHARACTER_SIZES = { compact: 22, regular: 23, wide: 30 };
 /** Two answers share a row while both fit it at this width per character. */
 const FLEX_BASIS_PER_CHARACTER = 40;
 
-type Props = { verdict: Verdict; phrase: Phrase };
+type Props = { status: AnswerStatus; phrase: Phrase };
 
-export function LabelledAnswer({ verdict, phrase }: Props): ReactElement {
+export function LabelledAnswer({ status, phrase }: Props): ReactElement {
   const strings = useStrings();
   const { sizeClass } = useResponsiveMetrics();
-  const { fill, text } = VERDICT_COLORS[verdict];
+  const { fill, text } = STATUS_COLORS[status];
   const flexBasis = Math.max(3, phrase.text.length) * FLEX_BASIS_PER_CHARACTER;
 
   return (
-    <View
-      testID={`${verdict}-answer`}
-      style={[styles.answer, { flexBasis, backgroundColor: fill }]}
-    >
+    <View testID={`${status}-answer`} style={[styles.answer, { flexBasis, backgroundColor: fill }]}>
       <View style={styles.labelRow}>
-        <AnswerBadge verdict={verdict} />
+        <AnswerBadge status={status} />
         <AppText variant="footnote" color={text} style={styles.label}>
-          {strings.quiz.answerLabels[verdict]}
+          {strings.quiz.answerLabels[status]}
         </AppText>
       </View>
       <PinyinText

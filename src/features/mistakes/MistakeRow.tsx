@@ -65,8 +65,8 @@ export const MistakeRow = memo(function MistakeRow({
         </View>
         <PinyinText phrase={prompt} size={promptSize} isCentered isLabelledByParent />
         <View style={styles.answers}>
-          <LabelledAnswer verdict="incorrect" phrase={chosen} />
-          <LabelledAnswer verdict="correct" phrase={correct} />
+          <LabelledAnswer status="incorrect" phrase={chosen} />
+          <LabelledAnswer status="correct" phrase={correct} />
         </View>
       </TapTarget>
       <View style={[styles.row, styles.footer]}>

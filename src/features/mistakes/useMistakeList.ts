@@ -24,7 +24,7 @@ function appendPage(mistakes: Mistake[], page: Mistake[]): Mistake[] {
 /** Loads uncleared mistakes one page at a time. A failed read ends the list. */
 export function useMistakeList(): MistakeList {
   const { repository } = useServices();
-  const retryFailedWrites = useProgressStore((state) => state.retryFailedWrites);
+  const retryFailedCalls = useProgressStore((state) => state.retryFailedCalls);
   const [mistakes, setMistakes] = useState<Mistake[]>([]);
   const [hasNextPage, setHasNextPage] = useState(true);
   const [unsavedMistakeId, setUnsavedMistakeId] = useState<string | null>(null);
@@ -43,8 +43,8 @@ export function useMistakeList(): MistakeList {
   }, [repository, hasNextPage, oldestSequence]);
 
   useEffect(() => {
-    if (!hasRows) void retryFailedWrites().then(loadNextPage);
-  }, [hasRows, retryFailedWrites, loadNextPage]);
+    if (!hasRows) void retryFailedCalls().then(loadNextPage);
+  }, [hasRows, retryFailedCalls, loadNextPage]);
 
   const clearMistake = useCallback(
     async (mistakeId: string) => {

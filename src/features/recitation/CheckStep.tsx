@@ -30,7 +30,7 @@ export function CheckStep({ poem, player, onStepChange, onDone }: Props): ReactE
       void recordPractice(poem.id, nextResult);
     } else if (nextCheck.rejectedChoiceIndexes.includes(choiceIndex)) {
       chime.play('incorrect');
-      AccessibilityInfo.announceForAccessibility(recite.wrongCharacter);
+      AccessibilityInfo.announceForAccessibility(recite.incorrectCharacter);
     } else if (nextCheck.lineIndex > check.lineIndex) {
       chime.play('correct');
     }

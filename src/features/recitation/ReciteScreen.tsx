@@ -23,6 +23,7 @@ export function ReciteScreen({ navigation, route }: ScreenProps<'Recite'>): Reac
   const handlePractice = useCallback(() => void recordPractice(poemId), [recordPractice, poemId]);
 
   function changeStep(nextStep: ReciteStep): void {
+    if (nextStep === step) return;
     player.stopSpeech();
     setStep(nextStep);
     handlePractice();

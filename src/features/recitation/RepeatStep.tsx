@@ -1,5 +1,5 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { ActionButton } from '../../components/controls/ActionButton';
 import { ListenButton } from '../../components/controls/ListenButton';
 import { ButtonRow } from '../../components/layout/ScreenFooter';
@@ -7,7 +7,6 @@ import { PoemSheet } from '../../components/verse/PoemSheet';
 import { VerseLine } from '../../components/verse/VerseLine';
 import { useStrings } from '../../services/ServicesContext';
 import { createLineUtterance } from '../../services/speech/utterance';
-import { useVisibleEffect } from '../../state/useVisibleEffect';
 import { StepFooter } from './StepFooter';
 import { stepIcons, type StepProps } from './steps';
 
@@ -23,7 +22,7 @@ export function RepeatStep({ poem, player, onStepChange, onLineChange }: Props):
     () => startSpeech(createLineUtterance(poem, currentLineIndex)),
     [startSpeech, poem, currentLineIndex],
   );
-  useVisibleEffect(speakCurrentLine);
+  useEffect(() => speakCurrentLine(), [speakCurrentLine]);
 
   const selectLine = useCallback(
     (lineIndex: number) => {

@@ -5,13 +5,13 @@ import { shuffleItems, type RandomSource } from '../../domain/random';
 import type { CheckResult } from '../../domain/recitation';
 
 const DISTRACTORS_PER_LINE = 2;
-const LINES_PER_ALLOWED_WRONG_TAP = 2;
+const LINES_PER_ALLOWED_INCORRECT_TAP = 2;
 
-type LinePuzzle = { text: string; choices: SpokenPhrase[] };
+type LineChoices = { text: string; choices: SpokenPhrase[] };
 
 /** The last step of recitation: the child rebuilds each line from shuffled characters. */
 export type RecitationCheck = {
-  lines: LinePuzzle[];
+  lines: LineChoices[];
   /** Equals `lines.length` once the check is complete. */
   lineIndex: number;
   /** The choices accepted for the current line. */
@@ -19,10 +19,10 @@ export type RecitationCheck = {
   /** The choices rejected for the current character. */
   rejectedChoiceIndexes: number[];
   /** One entry per wrong tap. */
-  wrongTapLineIndexes: number[];
+  incorrectTapLineIndexes: number[];
 };
 
-function createLinePuzzle(poem: Poem, lineIndex: number, random: RandomSource): LinePuzzle {
+function createLineChoices(poem: Poem, lineIndex: number, random: RandomSource): LineChoices {
   const characters = getCharacterPhrases(poem, lineIndex);
   const poemCharacters = poem.lines.flatMap((_, index) => getCharacterPhrases(poem, index));
   const distractors = selectDistractors(poemCharacters, characters, DISTRACTORS_PER_LINE, random);
@@ -34,11 +34,11 @@ function createLinePuzzle(poem: Poem, lineIndex: number, random: RandomSource): 
 
 export function createCheck(poem: Poem, random: RandomSource): RecitationCheck {
   return {
-    lines: poem.lines.map((_, lineIndex) => createLinePuzzle(poem, lineIndex, random)),
+    lines: poem.lines.map((_, lineIndex) => createLineChoices(poem, lineIndex, random)),
     lineIndex: 0,
     usedChoiceIndexes: [],
     rejectedChoiceIndexes: [],
-    wrongTapLineIndexes: [],
+    incorrectTapLineIndexes: [],
   };
 }
 
@@ -46,13 +46,33 @@ export function createCheck(poem: Poem, random: RandomSource): RecitationCheck {
 export function getCheckResult({
   lines,
   lineIndex,
-  wrongTapLineIndexes,
+  incorrectTapLineIndexes,
 }: RecitationCheck): CheckResult | null {
   if (lineIndex < lines.length) return null;
   return {
-    isPassed: wrongTapLineIndexes.length <= lines.length / LINES_PER_ALLOWED_WRONG_TAP,
-    missedLineIndexes: [...new Set(wrongTapLineIndexes)],
+    isPassed: incorrectTapLineIndexes.length <= lines.length / LINES_PER_ALLOWED_INCORRECT_TAP,
+    missedLineIndexes: [...new Set(incorrectTapLineIndexes)],
   };
+}
+
+/**
+ * Returns the index of the choice that a tap on `tappedIndex` uses, or -1 if the tap is incorrect.
+ * A child who chooses by sound cannot tell 项 from 向, so a homophone selects the expected character.
+ */
+function findAcceptedIndex(
+  { text, choices }: LineChoices,
+  usedChoiceIndexes: number[],
+  tappedIndex: number,
+): number {
+  const expectedCharacter = text[usedChoiceIndexes.length];
+  const tappedChoice = choices[tappedIndex];
+  if (tappedChoice.text === expectedCharacter) return tappedIndex;
+  return choices.findIndex(
+    (choice, index) =>
+      choice.text === expectedCharacter &&
+      choice.pinyin === tappedChoice.pinyin &&
+      !usedChoiceIndexes.includes(index),
+  );
 }
 
 /** A used or rejected choice changes nothing. Identical characters are interchangeable. */
@@ -61,18 +81,18 @@ export function chooseCharacter(check: RecitationCheck, choiceIndex: number): Re
   const line = check.lines.at(lineIndex);
   if (!line || [...usedChoiceIndexes, ...rejectedChoiceIndexes].includes(choiceIndex)) return check;
 
-  const characterIndex = usedChoiceIndexes.length;
-  if (line.choices[choiceIndex].text !== line.text[characterIndex]) {
+  const acceptedIndex = findAcceptedIndex(line, usedChoiceIndexes, choiceIndex);
+  if (acceptedIndex === -1) {
     return {
       ...check,
       rejectedChoiceIndexes: [...rejectedChoiceIndexes, choiceIndex],
-      wrongTapLineIndexes: [...check.wrongTapLineIndexes, lineIndex],
+      incorrectTapLineIndexes: [...check.incorrectTapLineIndexes, lineIndex],
     };
   }
-  if (characterIndex < line.text.length - 1) {
+  if (usedChoiceIndexes.length < line.text.length - 1) {
     return {
       ...check,
-      usedChoiceIndexes: [...usedChoiceIndexes, choiceIndex],
+      usedChoiceIndexes: [...usedChoiceIndexes, acceptedIndex],
       rejectedChoiceIndexes: [],
     };
   }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReportCategory } from '../../domain/report';
 import { useServices, useStrings } from '../../services/ServicesContext';
@@ -21,6 +22,7 @@ type ReportSubmission = {
 export function useReportSubmission(): ReportSubmission {
   const { repository, mail, clock, generateId } = useServices();
   const { report } = useStrings();
+  const navigation = useNavigation();
   const [submission, setSubmission] = useState<Submission>();
 
   async function saveReport(category: ReportCategory, text: string): Promise<boolean> {
@@ -41,7 +43,7 @@ export function useReportSubmission(): ReportSubmission {
       const isAvailable = await checkMailAvailability(mail);
       // The status is set first because composeAsync may never settle.
       setSubmission({ ...outcome, mailStatus: isAvailable ? 'opened' : 'unavailable' });
-      if (isAvailable) {
+      if (isAvailable && navigation.isFocused()) {
         await mail.composeAsync({ recipients: [], subject: report.mailSubject, body: mailBody });
       }
     } catch {

@@ -46,11 +46,14 @@ export function startUtterance(
   }
 
   function handleBoundary({ charIndex }: { charIndex: number }): void {
-    if (isActive) onHighlightChange(getHighlightIndex(utterance, charIndex));
+    if (!isActive) return;
+    // A boundary also proves that speech has started.
+    handleStart();
+    onHighlightChange(getHighlightIndex(utterance, charIndex));
   }
 
   // Some engines report no boundaries, so the first segment is highlighted without one.
-  handleBoundary({ charIndex: 0 });
+  onHighlightChange(utterance[0].highlightIndex);
   try {
     engine.speak(text, {
       language: 'zh-CN',

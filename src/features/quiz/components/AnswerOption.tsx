@@ -46,7 +46,7 @@ export function AnswerOption({ option, size, status, isDisabled, onPress }: Prop
         <PinyinText phrase={option} size={size} color={textColor} isCentered isLabelledByParent />
         {isMarked && (
           <View style={styles.badge}>
-            <AnswerBadge verdict={status} />
+            <AnswerBadge status={status} />
           </View>
         )}
       </PressableCard>

@@ -14,7 +14,7 @@ const SCROLL_METRICS = {
 };
 
 /** Returns the width of the paper inside a `HandScroll`. */
-export function useScrollPaperWidth(): number {
+export function usePanelContentWidth(): number {
   const { contentWidth, sizeClass } = useResponsiveMetrics();
   const { rollerWidth, mountWidth } = SCROLL_METRICS[sizeClass];
   return contentWidth - 2 * (rollerWidth + mountWidth);

@@ -9,7 +9,7 @@ import type { Question, QuizAnswer } from '../../../domain/round';
 import { useStrings } from '../../../services/ServicesContext';
 import { themeColors } from '../../../theme/colors';
 import { useResponsiveMetrics } from '../../../theme/responsiveMetrics';
-import { HandScroll, useScrollPaperWidth } from './HandScroll';
+import { HandScroll, usePanelContentWidth } from './HandScroll';
 import { NewSticker } from './NewSticker';
 
 const MAX_PROMPT_SIZES = { compact: 34, regular: 42, wide: 62 };
@@ -22,7 +22,7 @@ type Props = { question: Question; answer?: QuizAnswer; newSticker?: Sticker };
 export function QuestionPanel({ question, answer, newSticker }: Props): ReactElement {
   const { quiz } = useStrings();
   const { sizeClass } = useResponsiveMetrics();
-  const paperWidth = useScrollPaperWidth();
+  const panelContentWidth = usePanelContentWidth();
 
   if (newSticker) {
     return (
@@ -34,7 +34,11 @@ export function QuestionPanel({ question, answer, newSticker }: Props): ReactEle
 
   const poem = getPoem(question.poemId);
   const phrase = answer ? getLinePhrases(poem)[question.lineIndex] : question.prompt;
-  const size = fitCharacterSize(phrase.text.length, paperWidth - 8, MAX_PROMPT_SIZES[sizeClass]);
+  const size = fitCharacterSize(
+    phrase.text.length,
+    panelContentWidth - 8,
+    MAX_PROMPT_SIZES[sizeClass],
+  );
   const feedback = answer?.isCorrect ? quiz.correctFeedback : quiz.incorrectFeedback;
 
   return (

@@ -24,7 +24,7 @@ export function RecitationDetails({ poem, lastCheck, schedule, today }: Props): 
   return (
     <View style={styles.details}>
       <View style={styles.row}>
-        <AnswerBadge verdict={lastCheck.isPassed ? 'correct' : 'incorrect'} />
+        <AnswerBadge status={lastCheck.isPassed ? 'correct' : 'incorrect'} />
         <AppText variant="caption" style={styles.rowText}>
           {lastCheck.isPassed ? poemProgress.checkPassed : poemProgress.checkFailed}
         </AppText>

@@ -2,6 +2,8 @@ import { useResponsiveMetrics } from '../../theme/responsiveMetrics';
 import { HEADER_HEIGHT } from './ScreenHeader';
 
 const BACKDROP_ASPECT_RATIO = 1170 / 2532;
+/** In a wider window the painting is centred between paper margins, which keeps room for verse. */
+const MAX_VISIBLE_ASPECT_RATIO = 0.76;
 /** Fractions of a backdrop's height: it is pale down to the first; its subject ends at the second. */
 const TEXT_ZONE_END = 0.66;
 const SUBJECT_END = 0.87;
@@ -13,10 +15,11 @@ type BackdropLayout = {
   subjectHeight: number;
 };
 
-/** Covers the window and crops the painting so that its subject stays above the footer. */
+/** Scales and crops the painting so that its subject stays above the footer. */
 export function useBackdropLayout(): BackdropLayout {
   const { windowWidth, windowHeight, topInset, bottomInset, buttonHeight } = useResponsiveMetrics();
-  const height = Math.max(windowHeight, windowWidth / BACKDROP_ASPECT_RATIO);
+  const coveredWidth = Math.min(windowWidth, windowHeight * MAX_VISIBLE_ASPECT_RATIO);
+  const height = Math.max(windowHeight, coveredWidth / BACKDROP_ASPECT_RATIO);
   const width = height * BACKDROP_ASPECT_RATIO;
 
   const footerTop = windowHeight - bottomInset - buttonHeight;

@@ -35,6 +35,10 @@ export function getUniqueTitle(poem: Poem): string {
   return hasDuplicateTitle(poem) ? `${poem.title}（${poem.lines[0]}）` : poem.title;
 }
 
+export function isQuatrain(poem: Poem): boolean {
+  return poem.lines.length === 4;
+}
+
 export function getSchoolGrade(poem: Poem): number {
   return Number.parseInt(poem.textbookVolume, 10);
 }

@@ -53,7 +53,7 @@ export const en = {
     incorrectCharacter: 'Not that one. Try another.',
     passed: 'You know it by heart!',
     formatNextReview: (date: string): string => `Say it again on ${date}.`,
-    failed: 'Nearly there!',
+    failed: 'Good effort!',
     formatPracticeHint: (lineNumbers: number[]): string =>
       `Practise ${lineNumbers.length === 1 ? 'line' : 'lines'} ${lineNumbers.join(', ')}, then try again.`,
     practise: 'Practise',
@@ -128,7 +128,7 @@ export const en = {
       all: 'the whole collection',
     },
     formatLevelHint: (poemCount: number, description: string): string =>
-      `${poemCount} poems: ${description}. Applies from the next round.`,
+      `${poemCount} poems: ${description}. Quizzes follow from the next round.`,
     progress: 'Progress',
     poemsRead: 'Poems read',
     roundsPlayed: 'Rounds played',
@@ -153,8 +153,8 @@ export const en = {
     formatGrade: (grade: number): string => `Grade ${grade}`,
     reviewDue: 'Review due today',
     formatNextReview: (date: string): string => `Next review: ${date}`,
-    checkPassed: 'Passed the last check',
-    checkFailed: 'Did not pass the last check',
+    checkPassed: 'Passed the last test',
+    checkFailed: 'Did not pass the last test',
     missedLines: 'Lines missed',
   },
   report: {

@@ -33,7 +33,7 @@ export const zhCN: typeof en = {
     poet: '认识诗人',
   },
   recite: {
-    steps: { repeat: '跟着读', half: '遮一半', initials: '再多遮些', check: '考考我' },
+    steps: { repeat: '跟着读', half: '遮一半', initials: '只留首字', check: '考考我' },
     instructions: {
       repeat: '听一句，跟着读一句。',
       mask: '试着背一背，忘了就点点格子。',
@@ -45,7 +45,7 @@ export const zhCN: typeof en = {
     incorrectCharacter: '不是这个字，再试试。',
     passed: '这首诗你会背啦！',
     formatNextReview: (date) => `${date}再来复习。`,
-    failed: '就差一点点！',
+    failed: '再练练就会啦！',
     formatPracticeHint: (lineNumbers) => `练一练第 ${lineNumbers.join('、')} 句，再来试试。`,
     practise: '练一练',
     tryAgain: '再试一次',
@@ -92,7 +92,7 @@ export const zhCN: typeof en = {
     newSticker: '得到新贴纸',
     getName: (sticker) => sticker.name,
     formatLocked: (order) => `第 ${order} 张贴纸，还没得到`,
-    formatRemaining: (answerCount) => `再答对 ${answerCount} 题就能得到`,
+    formatRemaining: (answerCount) => `再答对 ${answerCount} 题，就有新贴纸`,
     nextSticker: '下一张贴纸',
     complete: '贴纸全部集齐啦！',
     openPoem: '读读这首诗',
@@ -109,10 +109,10 @@ export const zhCN: typeof en = {
     levelDescriptions: {
       basic: '以五言绝句为主',
       advanced: '七言诗和篇幅较长的诗',
-      all: '包含所有古诗',
+      all: '基础和进阶都在内',
     },
     formatLevelHint: (poemCount, description) =>
-      `共 ${poemCount} 首，${description}。从下一轮闯关起生效。`,
+      `共 ${poemCount} 首，${description}。首页立即更新，闯关从下一轮起生效。`,
     progress: '学习进度',
     poemsRead: '已读古诗',
     roundsPlayed: '闯关轮数',

@@ -150,3 +150,12 @@ it('adds a wash behind text that extends below the pale area of the backdrop', a
   });
   expect(screen.getByTestId('verse-wash')).toBeOnTheScreen();
 });
+
+it('shows a scroll hint for text that is taller than the page', async () => {
+  await launchFreshApp();
+  await openPoem('静夜思');
+  fireEvent(screen.getByTestId('poem-text'), 'layout', {
+    nativeEvent: { layout: { height: 900 } },
+  });
+  expect(screen.getByTestId('scroll-hint', { includeHiddenElements: true })).toBeOnTheScreen();
+});

@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, launchFreshApp, restartApp, tapButton, tapElement } from '../support/app';
-import { openReciteStep, openSettings, tapCharacters } from '../support/flows';
+import {
+  advanceTime,
+  launchFreshApp,
+  restartApp,
+  tapButton,
+  tapElement,
+  tapRadio,
+} from '../support/app';
+import { openPoem, openReciteStep, openSettings, tapCharacters } from '../support/flows';
 import { getButton, getHanText, getHighlightedLines, getLabels } from '../support/queries';
 
 const POEM_TEXT = '鹅鹅鹅曲项向天歌白毛浮绿水红掌拨清波';
@@ -119,4 +126,12 @@ it('all four steps work without a voice', async () => {
     await tapButton(name);
   await tapCharacters(POEM_TEXT);
   expect(screen.getByText('You know it by heart!')).toBeOnTheScreen();
+});
+
+it('speaks the instruction of a step in the Chinese interface', async () => {
+  await restartApp({ ...device, locale: 'zh-CN' });
+  await openPoem('咏鹅');
+  await tapButton('背诵');
+  await tapRadio('考考我');
+  expect(device.speech.activeCall.text).toBe('按顺序点字，拼出诗句。');
 });

@@ -1,12 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/components/controls/doubleTapDetector';
 import { getPoem, getUniqueTitle } from '../../src/content/collection';
 import type { Locale } from '../../src/content/types';
 import { QUESTIONS_PER_ROUND, type QuizMode } from '../../src/domain/round';
 import { stringsByLocale, type Strings } from '../../src/locales/strings';
 import { isSolution } from '../support/isSolution';
-
-/** Longer than the interval within which the app treats two taps as one double tap. */
-const TAP_INTERVAL_MS = 380;
 
 /** Runs in the page. Also true when no element is mounted. */
 function areBelowViewport(elements: Element[]): boolean {
@@ -42,7 +40,7 @@ export class PreviewDriver {
 
   async tapElement(locator: Locator): Promise<void> {
     await locator.first().click();
-    await this.page.waitForTimeout(TAP_INTERVAL_MS);
+    await this.page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
   }
 
   async tapButton(name: string): Promise<void> {

@@ -1,7 +1,8 @@
 import { createContext } from 'react';
 
-const DOUBLE_TAP_INTERVAL_MS = 350;
-const DOUBLE_TAP_RADIUS = 20;
+/** About twice the platforms' interval, because a young child taps slowly. */
+export const DOUBLE_TAP_INTERVAL_MS = 600;
+const DOUBLE_TAP_RADIUS = 24;
 
 type Tap = { x: number; y: number; timestamp: number };
 

@@ -53,7 +53,7 @@ export function ScreenHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', paddingBottom: BOTTOM_PADDING },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingBottom: BOTTOM_PADDING },
   flexible: { flex: 1 },
   accessories: {
     minWidth: touchTargetSizes.minimum,

@@ -7,11 +7,15 @@ const MAX_VISIBLE_ASPECT_RATIO = 0.76;
 /** Fractions of a backdrop's height: it is pale down to the first; its subject ends at the second. */
 const TEXT_ZONE_END = 0.66;
 const SUBJECT_END = 0.87;
+/** Leaves room for the wash to fade out above the footer. */
+const PAGE_BOTTOM_MARGIN = 30;
 
 type BackdropLayout = {
   frame: { top: number; left: number; width: number; height: number };
   /** The height below the header in which text is legible directly on the painting. */
   textZoneHeight: number;
+  /** The height below the header that a poem may fill when it is too long for the text zone. */
+  pageHeight: number;
   subjectHeight: number;
 };
 
@@ -29,6 +33,7 @@ export function useBackdropLayout(): BackdropLayout {
   return {
     frame: { top, left: (windowWidth - width) / 2, width, height },
     textZoneHeight: Math.floor(top + height * TEXT_ZONE_END - topInset - HEADER_HEIGHT),
+    pageHeight: Math.floor(footerTop - PAGE_BOTTOM_MARGIN - topInset - HEADER_HEIGHT),
     subjectHeight: height * (SUBJECT_END - TEXT_ZONE_END),
   };
 }

@@ -19,9 +19,16 @@ const HEADING_METRICS = {
   wide: { maxTitleSize: 42, bylineSize: 24, gap: 5 },
 };
 
-type Props = { poem: Poem };
+type Props = {
+  poem: Poem;
+  /** Puts the byline on the title's row where it fits. A short screen always does. */
+  isInline?: boolean;
+};
 
-export const PoemHeading = memo(function PoemHeading({ poem }: Props): ReactElement {
+export const PoemHeading = memo(function PoemHeading({
+  poem,
+  isInline = false,
+}: Props): ReactElement {
   const { locale } = useServices();
   const { sizeClass, contentWidth } = useResponsiveMetrics();
   const hasSeal = useProgressStore((state) => isKnownByHeart(state.recitations.get(poem.id)));
@@ -31,7 +38,12 @@ export const PoemHeading = memo(function PoemHeading({ poem }: Props): ReactElem
 
   return (
     <View style={[styles.heading, { gap, paddingVertical: gap }]}>
-      <View style={[sizeClass === 'compact' ? styles.inline : styles.stacked, { rowGap: gap }]}>
+      <View
+        style={[
+          isInline || sizeClass === 'compact' ? styles.inline : styles.stacked,
+          { rowGap: gap },
+        ]}
+      >
         <PinyinText
           testID="poem-title"
           phrase={getTitlePhrase(poem)}
@@ -45,7 +57,7 @@ export const PoemHeading = memo(function PoemHeading({ poem }: Props): ReactElem
         </View>
       </View>
       {locale === 'en' && (
-        <AppText variant="caption" isCentered>
+        <AppText variant="caption" isCentered isInFixedArea>
           {meanings.poems[poem.id].englishTitle}
         </AppText>
       )}
@@ -56,7 +68,6 @@ export const PoemHeading = memo(function PoemHeading({ poem }: Props): ReactElem
 const styles = StyleSheet.create({
   heading: { alignSelf: 'stretch', paddingHorizontal: 8 },
   stacked: { alignItems: 'center' },
-  // On a short screen the byline shares the title's row, which leaves room for the painting.
   inline: {
     flexDirection: 'row',
     flexWrap: 'wrap',

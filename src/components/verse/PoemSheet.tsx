@@ -1,6 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { isQuatrain } from '../../content/collection';
 import type { Poem } from '../../content/types';
+import { themeColors } from '../../theme/colors';
+import { ScrollHint } from '../layout/ScrollHint';
 import { useBackdropLayout } from '../layout/useBackdropLayout';
 import { useFollowScroll } from '../layout/useFollowScroll';
 import { PoemHeading } from './PoemHeading';
@@ -22,48 +25,52 @@ export function PoemSheet({
   renderLine,
   onBackgroundPress,
 }: Props): ReactElement {
-  const { textZoneHeight, subjectHeight } = useBackdropLayout();
+  const { textZoneHeight, pageHeight, subjectHeight } = useBackdropLayout();
   const { scrollViewRef, recordViewportLayout, recordRowLayout } = useFollowScroll(activeLineIndex);
-  const [exceedsTextZone, setExceedsTextZone] = useState(false);
+  const minHeight = isQuatrain(poem) ? textZoneHeight : pageHeight;
+  const [textHeight, setTextHeight] = useState(minHeight);
+  const [hasScrolled, setHasScrolled] = useState(false);
+  const exceedsTextZone = textHeight > textZoneHeight;
 
   function handleTextLayout({ nativeEvent }: LayoutChangeEvent): void {
-    setExceedsTextZone(Math.floor(nativeEvent.layout.height) > textZoneHeight);
+    setTextHeight(Math.floor(nativeEvent.layout.height));
   }
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      onLayout={recordViewportLayout}
-      alwaysBounceVertical={false}
-      contentContainerStyle={styles.fill}
-    >
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        testID="poem-background"
-        onPress={onBackgroundPress}
-        // The padding lets the end of a long poem scroll clear of the painting's subject.
-        style={[styles.fill, exceedsTextZone && { paddingBottom: subjectHeight }]}
+    <View style={styles.viewport}>
+      <ScrollView
+        ref={scrollViewRef}
+        onLayout={recordViewportLayout}
+        onScroll={() => setHasScrolled(true)}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.fill}
       >
-        <View
-          testID="poem-text"
-          onLayout={handleTextLayout}
-          style={[styles.text, { minHeight: textZoneHeight }]}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          testID="poem-background"
+          onPress={onBackgroundPress}
+          // The padding lets the end of a long poem scroll clear of the painting's subject.
+          style={[styles.fill, exceedsTextZone && { paddingBottom: subjectHeight }]}
         >
-          {exceedsTextZone && <VerseWash top={textZoneHeight} />}
-          <PoemHeading poem={poem} />
-          {poem.lines.map((_, lineIndex) => (
-            <View key={lineIndex} onLayout={(event) => recordRowLayout(lineIndex, event)}>
-              {renderLine(lineIndex)}
-            </View>
-          ))}
-        </View>
-      </Pressable>
-    </ScrollView>
+          <View testID="poem-text" onLayout={handleTextLayout} style={[styles.text, { minHeight }]}>
+            {exceedsTextZone && <VerseWash top={textZoneHeight} />}
+            <PoemHeading poem={poem} />
+            {poem.lines.map((_, lineIndex) => (
+              <View key={lineIndex} onLayout={(event) => recordRowLayout(lineIndex, event)}>
+                {renderLine(lineIndex)}
+              </View>
+            ))}
+          </View>
+        </Pressable>
+      </ScrollView>
+      {textHeight > pageHeight && !hasScrolled && <ScrollHint backgroundColor={themeColors.page} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  viewport: { flex: 1 },
   fill: { flexGrow: 1 },
   text: { alignItems: 'center', justifyContent: 'space-evenly' },
 });

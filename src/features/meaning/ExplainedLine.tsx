@@ -10,6 +10,9 @@ import type { Poem } from '../../content/types';
 import { useServices } from '../../services/ServicesContext';
 import { themeColors } from '../../theme/colors';
 import { useResponsiveMetrics } from '../../theme/responsiveMetrics';
+import { OUTLINE_WIDTH } from '../../theme/tokens';
+import { textVariants } from '../../theme/typography';
+import { breakAtPunctuation } from './breakAtPunctuation';
 
 const MAX_VERSE_SIZES = { compact: 28, regular: 30, wide: 40 };
 const HORIZONTAL_PADDING = 14;
@@ -23,9 +26,12 @@ export const ExplainedLine = memo(function ExplainedLine({
 }: Props): ReactElement {
   const { locale } = useServices();
   const { contentWidth, sizeClass, fontScale } = useResponsiveMetrics();
+  const textWidth = contentWidth - 2 * (HORIZONTAL_PADDING + OUTLINE_WIDTH);
+  const meaning = meanings.poems[poem.id].lines[lineIndex][locale];
+  const rowLength = Math.floor(textWidth / (textVariants.body.fontSize * fontScale));
   const size = fitCharacterSize(
     poem.lines[lineIndex].length,
-    contentWidth - 2 * HORIZONTAL_PADDING,
+    textWidth,
     MAX_VERSE_SIZES[sizeClass] * fontScale,
   );
 
@@ -34,13 +40,13 @@ export const ExplainedLine = memo(function ExplainedLine({
       {isHighlighted && <LineHighlight />}
       <PinyinText phrase={getPunctuatedLinePhrases(poem)[lineIndex]} size={size} isCentered />
       <AppText color={themeColors.secondary} isCentered style={styles.meaning}>
-        {meanings.poems[poem.id].lines[lineIndex][locale]}
+        {locale === 'zh-CN' ? breakAtPunctuation(meaning, rowLength) : meaning}
       </AppText>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  line: { gap: 4, paddingVertical: 8 },
+  line: { gap: 4, paddingVertical: 6 },
   meaning: { paddingHorizontal: HORIZONTAL_PADDING },
 });

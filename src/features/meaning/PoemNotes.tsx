@@ -1,19 +1,19 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { OutlinedCard } from '../../components/OutlinedCard';
 import { PinyinText } from '../../components/verse/PinyinText';
 import { meanings } from '../../content/meanings';
 import { getPoetPhrase } from '../../content/phrase';
 import type { Poem } from '../../content/types';
 import { useServices, useStrings } from '../../services/ServicesContext';
 import { themeColors } from '../../theme/colors';
+import { borderRadii } from '../../theme/tokens';
 
 const WORD_SIZE = 24;
 
 type Props = { poem: Poem };
 
-/** The cards below the poem: its word notes and its poet. */
+/** The sections below the poem: its scene, its word notes and its poet. */
 export const PoemNotes = memo(function PoemNotes({ poem }: Props): ReactElement {
   const { locale } = useServices();
   const strings = useStrings();
@@ -21,7 +21,10 @@ export const PoemNotes = memo(function PoemNotes({ poem }: Props): ReactElement 
 
   return (
     <>
-      <OutlinedCard style={styles.card}>
+      <View style={styles.scene}>
+        <AppText variant="paragraph">{meanings.poems[poem.id].scene[locale]}</AppText>
+      </View>
+      <View style={styles.section}>
         <AppText role="heading" variant="label">
           {strings.reader.words}
         </AppText>
@@ -37,8 +40,8 @@ export const PoemNotes = memo(function PoemNotes({ poem }: Props): ReactElement 
             <AppText style={styles.explanation}>{meaning[locale]}</AppText>
           </View>
         ))}
-      </OutlinedCard>
-      <OutlinedCard style={styles.card}>
+      </View>
+      <View style={styles.section}>
         <AppText role="heading" variant="label">
           {strings.reader.poet}
         </AppText>
@@ -47,13 +50,20 @@ export const PoemNotes = memo(function PoemNotes({ poem }: Props): ReactElement 
           {locale === 'en' && <AppText style={styles.explanation}>{poet.englishName}</AppText>}
         </View>
         <AppText variant="paragraph">{poet.introduction[locale]}</AppText>
-      </OutlinedCard>
+      </View>
     </>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { padding: 14, gap: 8 },
+  scene: {
+    margin: 12,
+    marginBottom: 0,
+    padding: 12,
+    borderRadius: borderRadii.card,
+    backgroundColor: themeColors.page,
+  },
+  section: { padding: 14, gap: 8 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

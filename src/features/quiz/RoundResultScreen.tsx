@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
   stickerCard: {
     flexDirection: 'row',
     justifyContent: 'space-evenly',
+    gap: 12,
     padding: 8,
     backgroundColor: themeColors.highlightFill,
   },

@@ -7,6 +7,7 @@ import { chooseCharacter, createCheck, getCheckResult, getRebuiltText } from './
 import { CheckLine } from './CheckLine';
 import { CheckOutcome } from './CheckOutcome';
 import { ChoiceGrid } from './ChoiceGrid';
+import { ChoicePanel } from './ChoicePanel';
 import { StepFooter } from './StepFooter';
 import type { StepProps } from './steps';
 
@@ -66,9 +67,11 @@ export function CheckStep({ poem, player, onStepChange, onDone }: Props): ReactE
           />
         )}
       />
-      <StepFooter instruction={recite.instructions.check} isVoiceMissing={player.isVoiceMissing}>
-        <ChoiceGrid key={check.lineIndex} check={check} player={player} onChoose={handleChoice} />
-      </StepFooter>
+      <ChoicePanel>
+        <StepFooter instruction={recite.instructions.check} isVoiceMissing={player.isVoiceMissing}>
+          <ChoiceGrid key={check.lineIndex} check={check} player={player} onChoose={handleChoice} />
+        </StepFooter>
+      </ChoicePanel>
     </>
   );
 }

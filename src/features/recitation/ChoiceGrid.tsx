@@ -71,7 +71,7 @@ export function ChoiceGrid({ check, player, onChoose }: Props): ReactElement {
       <View style={[styles.slot, { width, height }]}>
         <ListenButton
           player={player}
-          variant="primary"
+
           isIconOnly
           onListen={speakRemainingChoices}
         />

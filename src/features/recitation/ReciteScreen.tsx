@@ -3,6 +3,7 @@ import { BackdropContainer } from '../../components/layout/BackdropContainer';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { getPoem } from '../../content/collection';
 import type { ScreenProps } from '../../navigation/types';
+import { useServices, useStrings } from '../../services/ServicesContext';
 import { useProgressStore } from '../../state/stores';
 import { useSpeechPlayer } from '../../state/useSpeechPlayer';
 import { CheckStep } from './CheckStep';
@@ -15,6 +16,8 @@ import { StepSelector } from './StepSelector';
 export function ReciteScreen({ navigation, route }: ScreenProps<'Recite'>): ReactElement {
   const { poemId, isReview } = route.params;
   const poem = getPoem(poemId);
+  const { locale } = useServices();
+  const { recite } = useStrings();
   const player = useSpeechPlayer();
   const recordPractice = useProgressStore((state) => state.recordPractice);
   const [step, setStep] = useState<ReciteStep>(isReview ? 'check' : 'repeat');
@@ -22,10 +25,18 @@ export function ReciteScreen({ navigation, route }: ScreenProps<'Recite'>): Reac
   // Opening the screen alone is not practice: an accidental tap would replace the poem in Today.
   const handlePractice = useCallback(() => void recordPractice(poemId), [recordPractice, poemId]);
 
+  /** For a child who cannot read. The voice speaks only Chinese, and Repeat speaks its own line. */
+  function speakInstruction(nextStep: ReciteStep): void {
+    if (locale !== 'zh-CN' || nextStep === 'repeat') return;
+    const text = recite.instructions[nextStep === 'check' ? 'check' : 'mask'];
+    player.startSpeech([{ text, highlightIndex: null }]);
+  }
+
   function changeStep(nextStep: ReciteStep): void {
     if (nextStep === step) return;
     player.stopSpeech();
     setStep(nextStep);
+    speakInstruction(nextStep);
     handlePractice();
   }
 

@@ -7,7 +7,6 @@ import { getStickerLine } from '../../content/collection';
 import type { Sticker } from '../../content/types';
 import { useStrings } from '../../services/ServicesContext';
 import { themeColors } from '../../theme/colors';
-import { useResponsiveMetrics } from '../../theme/responsiveMetrics';
 import { cardStyles } from '../../theme/tokens';
 
 const IMAGE_WIDTH_FRACTION = 0.86;
@@ -22,7 +21,6 @@ export function EarnedStickerSlot({
   onPress,
 }: EarnedSlotProps): ReactElement {
   const strings = useStrings();
-  const { sizeClass } = useResponsiveMetrics();
   const name = strings.stickers.getName(sticker);
   const date = strings.common.formatDate(new Date(earnedAt));
 
@@ -33,7 +31,7 @@ export function EarnedStickerSlot({
       style={[styles.slot, { width }]}
     >
       <SlotImage source={stickerImages[sticker.id].color} slotWidth={width} />
-      <AppText variant={sizeClass === 'compact' ? 'footnote' : 'caption'} isCentered>
+      <AppText variant="footnote" isCentered>
         {name}
       </AppText>
       <SlotCaption text={getStickerLine(sticker).text} />
@@ -65,7 +63,7 @@ function SlotImage({ source, slotWidth }: { source: number; slotWidth: number })
 
 function SlotCaption({ text }: { text: string }): ReactElement {
   return (
-    <AppText variant="fine" color={themeColors.mutedText} isCentered>
+    <AppText variant="fine" isInFixedArea color={themeColors.mutedText} isCentered>
       {text}
     </AppText>
   );

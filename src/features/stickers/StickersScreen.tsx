@@ -14,19 +14,15 @@ import { useResponsiveMetrics } from '../../theme/responsiveMetrics';
 import { StickerDialog } from './StickerDialog';
 import { EarnedStickerSlot, LockedStickerSlot } from './StickerSlots';
 
-const GRID_METRICS = {
-  compact: { gap: 6, columnCount: 3 },
-  regular: { gap: 10, columnCount: 3 },
-  wide: { gap: 14, columnCount: 4 },
-};
+const GAPS = { compact: 6, regular: 10, wide: 16 };
 
 export function StickersScreen({ navigation }: ScreenProps<'Stickers'>): ReactElement {
   const strings = useStrings();
   const { contentWidth, sizeClass, isFontLarge } = useResponsiveMetrics();
   const rewards = useProgressStore((state) => state.rewards);
   const [enlargedAward, setEnlargedAward] = useState<StickerAward | null>(null);
-  const { gap } = GRID_METRICS[sizeClass];
-  const columnCount = isFontLarge ? 2 : GRID_METRICS[sizeClass].columnCount;
+  const gap = GAPS[sizeClass];
+  const columnCount = isFontLarge ? 2 : 3;
   const slotWidth = Math.floor((contentWidth - (columnCount - 1) * gap) / columnCount);
 
   function openPoem(poemId: string): void {

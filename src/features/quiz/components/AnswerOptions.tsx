@@ -35,13 +35,13 @@ export function AnswerOptions({
   spokenOptionIndex,
   onOptionPress,
 }: Props): ReactElement {
-  const { contentWidth, sizeClass } = useResponsiveMetrics();
+  const { contentWidth, sizeClass, fontScale } = useResponsiveMetrics();
   const { gap, maxHeight, maxSizes } = OPTION_METRICS[sizeClass];
   const rows = ROWS_BY_TYPE[question.type];
   const size = fitCharacterSize(
     Math.max(...question.options.map((option) => option.text.length)),
     contentWidth / rows[0].length - 2 * OPTION_PADDING,
-    maxSizes[question.type],
+    maxSizes[question.type] * fontScale,
   );
 
   function getStatus(optionIndex: number): OptionStatus {
@@ -52,7 +52,7 @@ export function AnswerOptions({
   }
 
   return (
-    <CappedFlexArea flexGrow={2} maxHeight={maxHeight} gap={gap}>
+    <CappedFlexArea flexGrow={2} maxHeight={maxHeight * Math.max(1, fontScale)} gap={gap}>
       {rows.map((optionIndexes) => (
         <View key={optionIndexes[0]} style={[styles.row, { gap }]}>
           {optionIndexes.map((optionIndex) => (

@@ -37,7 +37,9 @@ export function ModeCard({ mode, onPress }: Props): ReactElement {
         <AppText variant={sizeClass === 'compact' ? 'label' : 'title'}>
           {strings.modes[mode]}
         </AppText>
-        <AppText color={themeColors.mutedText}>{strings.playMenu.examples[mode]}</AppText>
+        <AppText color={themeColors.mutedText} isInFixedArea>
+          {strings.playMenu.examples[mode]}
+        </AppText>
       </View>
       <ChevronRight size={22} color={themeColors.mutedText} />
     </PressableCard>

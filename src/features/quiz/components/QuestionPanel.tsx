@@ -13,8 +13,8 @@ import { HandScroll, usePanelContentWidth } from './HandScroll';
 import { NewSticker } from './NewSticker';
 
 const MAX_PROMPT_SIZES = { compact: 34, regular: 42, wide: 62 };
-/** The title and poet would reveal the answer. */
-const SOURCE_PLACEHOLDER = '·  ·  ·';
+/** Keeps the row of the title and poet, which would reveal the answer. */
+const SOURCE_PLACEHOLDER = ' ';
 
 type Props = { question: Question; answer?: QuizAnswer; newSticker?: Sticker };
 

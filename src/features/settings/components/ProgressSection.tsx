@@ -68,6 +68,12 @@ function Statistic({
 }
 
 const styles = StyleSheet.create({
-  statistics: { flexDirection: 'row', paddingVertical: 14 },
-  statistic: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  statistics: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 10,
+    paddingVertical: 14,
+    paddingHorizontal: 6,
+  },
+  statistic: { flexGrow: 1, gap: 2 },
 });

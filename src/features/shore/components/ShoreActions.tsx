@@ -69,5 +69,11 @@ const styles = StyleSheet.create({
     height: FADE_HEIGHT,
     pointerEvents: 'none',
   },
-  sideButton: { minWidth: '25%', alignItems: 'center', justifyContent: 'center', gap: 1 },
+  sideButton: {
+    minWidth: '25%',
+    paddingHorizontal: 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+  },
 });

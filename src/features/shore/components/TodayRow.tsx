@@ -54,10 +54,12 @@ export function TodayRow({ onTaskPress }: Props): ReactElement | null {
             >
               <TileMotif motif={getMotif(poem.backdropId)} width={MOTIF_WIDTH} />
               <View>
-                <AppText variant="label">{title}</AppText>
+                <AppText variant="label" isInFixedArea>
+                  {title}
+                </AppText>
                 <View style={styles.kind}>
                   <Icon size={17} color={themeColors.primary} />
-                  <AppText variant="footnote" color={themeColors.mutedText}>
+                  <AppText variant="footnote" isInFixedArea color={themeColors.mutedText}>
                     {shore[task.kind]}
                   </AppText>
                 </View>

@@ -51,13 +51,18 @@ export const VerseTile = memo(function VerseTile({ poem, index, onPress }: Props
           <PaperSlip index={index} washColor={motif.washColor} isPressed={pressed} />
           <TileTitle poem={poem} availableWidth={tileWidth - 2 * tilePadding} maxSize={titleSize} />
           {hasDuplicateTitle(poem) && (
-            <AppText variant={textVariant} style={styles.detail}>
+            <AppText variant={textVariant} isInFixedArea style={styles.detail}>
               {poem.lines[0]}
             </AppText>
           )}
           <View style={styles.footer}>
             <View>
-              <AppText variant={textVariant} color={themeColors.pinyin} style={styles.detail}>
+              <AppText
+                variant={textVariant}
+                isInFixedArea
+                color={themeColors.pinyin}
+                style={styles.detail}
+              >
                 {byline}
               </AppText>
               <TileBadges isRead={isRead} isKnown={isKnown} size={badgeSize} />

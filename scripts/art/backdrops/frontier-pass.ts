@@ -7,6 +7,8 @@ import { paintHorse } from '../subjects/animals/horse';
 import { paintWildGoose } from '../subjects/birds/wildGoose';
 import { paintFrontierGate } from '../subjects/buildings/frontierGate';
 import { paintBeaconTower, paintFrontierWall } from '../subjects/buildings/frontierWall';
+import { paintBoulders, type Boulder } from '../subjects/landscape/boulder';
+import { paintMountain, type MountainPalette } from '../subjects/landscape/mountain';
 import { paintNightHill } from '../subjects/landscape/nightHill';
 import { paintSandDune, type SandDune } from '../subjects/landscape/sandDune';
 import { paintShoreReeds } from '../subjects/plants/shoreReeds';
@@ -15,6 +17,7 @@ import { paintNightCloud, paintNightSky } from '../subjects/sky/nightSky';
 import { paintGradedWash } from '../techniques/gradedWash';
 import { paintGroundShadow } from '../techniques/groundShadow';
 import { paintWithNightGlaze } from '../techniques/nightGlaze';
+import { paintGroundFold } from '../techniques/terrainMarks';
 
 const SKY_VIOLET = createPigment(76, 100, 208);
 const NIGHT_VIOLET = createPigment(72, 82, 138);
@@ -43,20 +46,27 @@ const DUNES: readonly SandDune[] = [
     shadowDensity: 0.3,
   },
   {
-    crest: '-40,2130 60,2100 150,2074 260,2110 420,2176 640,2250 1210,2400',
-    spine: '150,2074 140,2116 200,2160 170,2220 80,2280',
-    shadowDensity: 0.55,
+    crest: '-40,2200 160,2170 380,2200 600,2196 860,2194 1020,2210 1210,2180',
+    spine: '160,2170 200,2220 330,2270 420,2380',
+    shadowDensity: 0.5,
   },
-  {
-    crest: '-40,2400 300,2360 600,2300 820,2246 980,2280 1210,2330',
-    spine: '820,2246 790,2300 860,2370 800,2450 700,2540',
-    shadowDensity: 0.65,
-  },
-  {
-    crest: '-40,2450 100,2420 220,2390 400,2450 700,2520 1210,2570',
-    spine: '220,2390 210,2440 280,2500 240,2640',
-    shadowDensity: 0.7,
-  },
+];
+const NIGHT_ROCK: MountainPalette = { base: OCHRE, slope: NIGHT_VIOLET, summit: NIGHT_VIOLET };
+const FOREGROUND_RIDGES = [
+  '560,2540 720,2430 830,2400 920,2320 1020,2330 1110,2250 1290,2270',
+  '-120,2250 20,2210 120,2250 190,2330 320,2350 420,2440 560,2480 720,2600',
+];
+const SAND_FOLDS = [
+  '-20,2096 100,2078 250,2110',
+  '960,2140 1080,2124 1200,2140',
+  '260,2270 400,2256 560,2290',
+  '480,2370 620,2340 780,2350',
+  '540,2200 740,2194 980,2204',
+];
+const BOULDERS: readonly Boulder[] = [
+  [60, 2070, 130, 64],
+  [1120, 2220, 130, 60],
+  [330, 2210, 90, 40],
 ];
 const FAR_RIDGE =
   '300,1960 460,1880 530,1896 610,1850 680,1890 760,1880 860,1920 1000,1900 1260,1940';
@@ -66,11 +76,10 @@ const NEAR_RIDGES = [
 ];
 const GATE_LIGHT = '260,2026 290,2046 400,2076';
 const GRASS_TUFTS = [
-  { x: 1070, y: 2540, scale: 0.9 },
-  { x: 1090, y: 2190, scale: 0.36 },
-  { x: 60, y: 2230, scale: 0.44 },
+  { x: 1060, y: 2130, scale: 0.4 },
+  { x: 250, y: 2190, scale: 0.44 },
 ];
-const HORSE_SHADOW = '590,2196 780,2196 980,2202';
+const HORSE_SHADOW = '570,2198 740,2198 940,2200';
 const HOOFPRINT_TRAIL = '270,2036 350,2070 470,2110 580,2170';
 
 function paintSky(sheet: Sheet): void {
@@ -101,6 +110,9 @@ function paintPass(sheet: Sheet): void {
 function paintDesert(sheet: Sheet): void {
   paintWithNightGlaze(sheet, SKY_VIOLET, 0.24, (layer) => {
     for (const dune of DUNES) paintSandDune(layer, dune, NIGHT_VIOLET);
+    for (const fold of SAND_FOLDS) paintGroundFold(layer, fold, NIGHT_VIOLET);
+    paintBoulders(layer, BOULDERS, NIGHT_VIOLET);
+    for (const ridge of FOREGROUND_RIDGES) paintMountain(layer, ridge, 2740, 1.1, NIGHT_ROCK);
   });
   paintStroke(sheet, GATE_LIGHT, {
     width: 90,
@@ -119,8 +131,8 @@ function paintDesert(sheet: Sheet): void {
       density: 0.4,
     });
   });
-  paintGroundShadow(sheet, HORSE_SHADOW, { pigment: NIGHT_VIOLET, density: 0.35 });
-  paintGradedWash(sheet, 2560, 2080, NIGHT_VIOLET, 0.7);
+  paintGroundShadow(sheet, HORSE_SHADOW, { pigment: NIGHT_VIOLET, density: 0.7 });
+  paintGradedWash(sheet, 2560, 2080, NIGHT_VIOLET, 0.3);
   for (const tuft of GRASS_TUFTS) paintShoreReeds(transformSheet(sheet, tuft), DRY_GRASS, 1.2);
 }
 
@@ -129,6 +141,6 @@ export const artwork = defineBackdrop({
     paintSky(transformSheet(sheet, { seed: 21 }));
     paintPass(transformSheet(sheet, { seed: 2 }));
     paintDesert(transformSheet(sheet, { seed: 3 }));
-    paintHorse(transformSheet(sheet, { x: 780, y: 2194, scale: 1.06, isMirrored: true, seed: 4 }));
+    paintHorse(transformSheet(sheet, { x: 780, y: 2196, scale: 0.98, isMirrored: true, seed: 4 }));
   },
 });

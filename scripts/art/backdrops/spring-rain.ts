@@ -1,18 +1,21 @@
 import { defineBackdrop } from '../engine/backdrop';
 import { paintDot, paintStroke } from '../engine/brush';
-import { INDIGO, ORANGE, ROUGE, mixPigments } from '../engine/pigments';
+import { INDIGO, MALACHITE, ORANGE, ROUGE, mixPigments } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
 import { parsePoints } from '../engine/spline';
 import { BLUETAIL_PLUMAGE, paintSongbird } from '../subjects/birds/songbird';
 import { paintInn } from '../subjects/buildings/inn';
 import { paintFarRidges, type FarRidge } from '../subjects/landscape/farRidge';
-import { paintWetCourtyard } from '../subjects/landscape/wetCourtyard';
+import { paintMountain } from '../subjects/landscape/mountain';
+import { paintGardenPond } from '../subjects/landscape/gardenPond';
+import { paintMistBank } from '../subjects/sky/mist';
 import { paintRain, paintRaindrop } from '../subjects/sky/rain';
 import { paintSkyGlow } from '../subjects/sky/sun';
 import { PEACH_PINK } from '../subjects/trees/peachBlossom';
 import { paintPeachBranch, type PeachBranch } from '../subjects/trees/peachBranch';
 import { paintWeepingWillow } from '../subjects/trees/weepingWillow';
 import { paintGradedWash } from '../techniques/gradedWash';
+import { paintInHaze } from '../techniques/haze';
 
 const RAIN_VIOLET = mixPigments(INDIGO, ROUGE, 0.22);
 const DAWN_PINK = mixPigments(ROUGE, ORANGE, 0.7);
@@ -35,6 +38,7 @@ const OVERHANG: PeachBranch = {
   blossomCenters: '50,282 220,280 284,222 350,276',
   budCenters: '432,256 354,194 402,248',
 };
+const NEAR_ROCK = '-120,2260 20,2230 110,2270 170,2360 280,2390 350,2480 480,2590';
 const FAR_RIDGES: readonly FarRidge[] = [
   ['-90,1480 80,1380 200,1430 330,1410 480,1540 700,1640', 1660, 0.11],
   ['60,1800 240,1660 360,1670 500,1590 620,1640 820,1780', 1830, 0.12],
@@ -58,20 +62,6 @@ function paintSky(sheet: Sheet): void {
   paintFarRidges(sheet, FAR_RIDGES, RAIN_VIOLET);
 }
 
-/** Paints out-of-focus blossom behind the perch. */
-function paintBlossomWash(sheet: Sheet): void {
-  for (const [x, y] of parsePoints('30,1800 90,1900 20,2050 140,2110 60,2160 270,2110 380,2060')) {
-    paintDot(sheet, x, y, sheet.random(46, 72), {
-      pigment: PEACH_PINK,
-      density: 0.11,
-      bleed: 14,
-      softness: 0.65,
-      roughness: 12,
-      mottle: 0.7,
-    });
-  }
-}
-
 function paintPetal(sheet: Sheet, x: number, y: number, density: number): void {
   const petal = transformSheet(sheet, {
     x,
@@ -92,8 +82,8 @@ function paintPetal(sheet: Sheet, x: number, y: number, density: number): void {
 
 function paintFallenPetals(sheet: Sheet): void {
   const { random } = sheet;
-  for (const [x, y] of parsePoints('130,2196 370,2190 590,2160 790,2190 330,2350 640,2470')) {
-    for (let count = 0; count < 5; count++) {
+  for (const [x, y] of parsePoints('260,2230 430,2340')) {
+    for (let count = 0; count < 4; count++) {
       paintPetal(sheet, x + random(-70, 70), y + random(-24, 24), random(0.2, 0.55));
     }
   }
@@ -105,7 +95,7 @@ function paintFallenPetals(sheet: Sheet): void {
 function paintShower(sheet: Sheet): void {
   paintRain(sheet, { top: -50, bottom: 230, spacing: 110, density: 0.32 });
   paintRain(sheet, { top: 230, bottom: 1670, spacing: 150, density: 0.12 });
-  paintRain(sheet, { top: 1672, bottom: 2150, spacing: 94, density: 0.3 });
+  paintRain(sheet, { top: 1672, bottom: 2150, spacing: 120, density: 0.3 });
   for (const [x, y] of parsePoints('788,1880 786,1920 644,2060 352,2150')) {
     paintRaindrop(transformSheet(sheet, { x, y }));
   }
@@ -113,27 +103,30 @@ function paintShower(sheet: Sheet): void {
 
 function paintSpringRain(sheet: Sheet): void {
   paintSky(sheet);
-  paintWetCourtyard(transformSheet(sheet, { seed: 1 }), RAIN_VIOLET);
-  paintWeepingWillow(
-    transformSheet(sheet, { x: 756, y: 2050, scale: 0.82, isMirrored: true, seed: 2 }),
-    14,
+  paintGardenPond(transformSheet(sheet, { seed: 1 }));
+  paintInHaze(sheet, MALACHITE, 0.55, (layer) =>
+    paintWeepingWillow(
+      transformSheet(layer, { x: 740, y: 2046, scale: 0.72, isMirrored: true, seed: 2 }),
+      10,
+    ),
   );
+  paintMistBank(sheet, { x: 330, y: 2010, radiusX: 400, radiusY: 100 });
   paintInn(transformSheet(sheet, { x: 1060, y: 2105, scale: 0.8, seed: 3 }));
   paintShower(transformSheet(sheet, { seed: 4 }));
   paintFallenPetals(transformSheet(sheet, { seed: 5 }));
+  paintMountain(transformSheet(sheet, { seed: 11 }), NEAR_ROCK, 2740, 1.2);
   paintPeachBranch(transformSheet(sheet, { seed: 10 }), OVERHANG);
-  paintBlossomWash(transformSheet(sheet, { seed: 9 }));
   paintPeachBranch(transformSheet(sheet, { seed: 6 }), PERCH);
   paintSongbird(
-    transformSheet(sheet, { x: 280, y: 1964, scale: 1.2, rotation: -0.14, seed: 7 }),
+    transformSheet(sheet, { x: 280, y: 1966, scale: 0.8, rotation: -0.14, seed: 7 }),
     BLUETAIL_PLUMAGE,
     'singing',
   );
   paintSongbird(
     transformSheet(sheet, {
-      x: 510,
+      x: 450,
       y: 1986,
-      scale: 0.98,
+      scale: 0.68,
       rotation: 0.14,
       isMirrored: true,
       seed: 8,

@@ -1,25 +1,29 @@
 import { defineBackdrop } from '../engine/backdrop';
-import { LEAF_PRESSURE, paintStroke, paintWash } from '../engine/brush';
-import { INK, OCHRE, SAP_GREEN, mixPigments } from '../engine/pigments';
+import { paintWash } from '../engine/brush';
+import { INDIGO, INK, MALACHITE, OCHRE, SAP_GREEN, mixPigments } from '../engine/pigments';
 import { transformSheet, type Sheet } from '../engine/sheet';
 import type { MarkOptions } from '../engine/style';
 import { paintHamlet } from '../subjects/buildings/hamlet';
 import { paintThatchedHouse } from '../subjects/buildings/thatchedHouse';
 import { paintWattleFence } from '../subjects/buildings/wattleFence';
+import { paintBoulders, type Boulder } from '../subjects/landscape/boulder';
+import { paintEarthBank } from '../subjects/landscape/earthBank';
 import { paintFlagstone } from '../subjects/landscape/flagstone';
+import { paintMountain } from '../subjects/landscape/mountain';
 import { paintFirecrackers } from '../subjects/objects/firecrackers';
 import { paintLantern } from '../subjects/objects/lantern';
 import { paintOldTraveller } from '../subjects/people/oldTraveller';
 import { paintSewingMother } from '../subjects/people/sewingMother';
 import { paintBoyCoveringEars, paintWavingGirl } from '../subjects/people/villageChildren';
-import { paintTallGrass } from '../subjects/plants/grass';
 import { paintVillageSunrise } from '../subjects/sky/villageSunrise';
 import type { Branch } from '../subjects/trees/bark';
 import { paintPeachTree } from '../subjects/trees/peachTree';
 import { paintGradedWash } from '../techniques/gradedWash';
 import { paintGroundShadow } from '../techniques/groundShadow';
+import { paintGroundFold } from '../techniques/terrainMarks';
 
 const EARTH = mixPigments(OCHRE, INK, 0.3);
+const STREAM_BLUE = mixPigments(MALACHITE, INDIGO, 0.6);
 const WET_MASS: MarkOptions = {
   bleed: 14,
   softness: 0.6,
@@ -39,60 +43,50 @@ const VERGES = [
   '-60,1860 120,1850 270,1852 220,1920 110,2010 -60,2130',
   '330,1860 520,1850 790,1850 790,2040 560,2050 400,2000 320,1930',
 ];
+const STREAM = '-80,2280 320,2310 620,2280 780,2290 1250,2270 1250,2600 -80,2600';
 /** x, y and radius. */
 const FLAGSTONES = [
-  [292, 1900, 12],
-  [276, 1926, 16],
-  [270, 1958, 20],
-  [256, 1996, 22],
-  [924, 2096, 42],
-  [890, 2146, 52],
-  [856, 2212, 62],
-  [800, 2310, 78],
-  [660, 2430, 104],
+  [924, 2090, 42],
+  [880, 2134, 50],
+  [826, 2188, 58],
+  [770, 2254, 70],
+  [716, 2326, 80],
+  [660, 2404, 90],
+  [640, 2494, 102],
 ];
-const LANE_TRACKS = [
-  '180,2270 400,2256 640,2226',
-  '1200,2246 1020,2254 830,2280',
-  '330,2380 440,2352 560,2346',
-];
+const LANE_FOLDS = ['-20,2104 90,2096 220,2106', '930,2200 1060,2186 1200,2196'];
+const VERGE_FOLDS = ['170,1930 320,1900 480,1916', '500,1960 640,1924 780,1936'];
 const SHADOWS = [
-  '80,2032 130,2034 200,2036',
-  '210,2064 260,2066 320,2068',
+  '50,2082 120,2084 200,2086',
+  '220,2122 280,2124 350,2126',
   '1000,2152 1060,2154 1130,2158',
-  '330,2226 500,2230 700,2236',
-  '360,2242 560,2252 760,2260',
+  '390,2204 540,2210 720,2210',
   '740,2060 980,2070 1240,2070',
+];
+const BOULDERS: readonly Boulder[] = [
+  [1110, 2550, 320, 220],
+  [920, 2560, 230, 120],
 ];
 
 function paintLane(sheet: Sheet): void {
   paintGradedWash(sheet, 2560, 1500, OCHRE, 0.26);
   for (const verge of VERGES)
     paintWash(sheet, verge, { ...WET_MASS, pigment: SAP_GREEN, density: 0.28 });
-  paintTallGrass(sheet, '-30,2110 60,2050', 56, 0.6);
+  for (const fold of VERGE_FOLDS) paintGroundFold(sheet, fold, SAP_GREEN);
+  for (const fold of LANE_FOLDS) paintGroundFold(sheet, fold, OCHRE);
+  paintWash(sheet, STREAM, { ...WET_MASS, pigment: STREAM_BLUE, density: 0.22, opacity: 1 });
+  paintEarthBank(sheet, '-60,2230 180,2250 320,2284 480,2280 660,2250', 76);
+  paintEarthBank(sheet, '850,2280 1000,2262 1230,2240', 80);
   for (const [x, y, radius] of FLAGSTONES) {
     paintFlagstone(transformSheet(sheet, { x, y, scale: radius / 100 }));
-  }
-  for (const track of LANE_TRACKS) {
-    paintStroke(sheet, track, {
-      width: 46,
-      pigment: OCHRE,
-      density: 0.11,
-      pressure: LEAF_PRESSURE,
-      dryness: [0.15, 0.55],
-      side: 0.5,
-      bleed: 4,
-      softness: 0.35,
-    });
   }
   for (const shadow of SHADOWS) paintGroundShadow(sheet, shadow, { pigment: EARTH });
 }
 
 function paintGardens(sheet: Sheet): void {
-  paintWattleFence(sheet, '-20,2420 130,2440 300,2500', 170);
-  paintTallGrass(sheet, '-30,2460 140,2490 330,2550', 130, 0.9);
-  paintTallGrass(sheet, '960,2400 1080,2350 1200,2330', 110, 0.6);
-  paintTallGrass(sheet, '780,2560 1000,2510 1200,2470', 171, 1.1);
+  paintWattleFence(sheet, '-20,2222 130,2236 300,2250', 96);
+  paintMountain(sheet, '-120,2340 30,2300 130,2330 200,2400 320,2410 420,2490 560,2580', 2760, 1.2);
+  paintBoulders(sheet, BOULDERS);
 }
 
 function paintHouse(sheet: Sheet): void {
@@ -103,14 +97,14 @@ function paintHouse(sheet: Sheet): void {
 
 function paintFamily(sheet: Sheet): void {
   paintOldTraveller(
-    transformSheet(sheet, { x: 130, y: 2030, scale: 0.58, isMirrored: true, seed: 6 }),
+    transformSheet(sheet, { x: 116, y: 2080, scale: 0.78, isMirrored: true, seed: 6 }),
   );
-  paintWavingGirl(transformSheet(sheet, { x: 256, y: 2062, scale: 0.62, seed: 7 }));
+  paintWavingGirl(transformSheet(sheet, { x: 280, y: 2120, scale: 0.76, seed: 7 }));
   paintBoyCoveringEars(
-    transformSheet(sheet, { x: 1050, y: 2150, scale: 0.76, rotation: -0.1, seed: 8 }),
+    transformSheet(sheet, { x: 1050, y: 2150, scale: 0.8, rotation: -0.1, seed: 8 }),
   );
   paintSewingMother(
-    transformSheet(sheet, { x: 450, y: 2228, scale: 1.5, isMirrored: true, seed: 9 }),
+    transformSheet(sheet, { x: 490, y: 2200, scale: 1.14, isMirrored: true, seed: 9 }),
   );
 }
 

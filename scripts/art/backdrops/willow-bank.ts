@@ -72,11 +72,11 @@ function paintWillowWithOrioles(sheet: Sheet): void {
   paintWeepingWillow(transformSheet(sheet, { x: 62, y: 2196, scale: 1.15, seed: 4 }), 20, [
     ORIOLE_BOUGH,
   ]);
-  const leftBird = transformSheet(sheet, { x: 190, y: 1922, scale: 0.46, rotation: -0.3 });
+  const leftBird = transformSheet(sheet, { x: 190, y: 1924, scale: 0.38, rotation: -0.3 });
   const rightBird = transformSheet(sheet, {
     x: 286,
     y: 1904,
-    scale: 0.42,
+    scale: 0.35,
     rotation: 0.3,
     isMirrored: true,
   });
@@ -115,7 +115,7 @@ function paintRiver(sheet: Sheet): void {
 }
 
 function paintGirlWithKite(sheet: Sheet): void {
-  const girl = transformSheet(sheet, { x: 476, y: 2196, scale: 1.05 });
+  const girl = transformSheet(sheet, { x: 490, y: 2200, scale: 0.74 });
   const kite = transformSheet(sheet, { x: 715, y: 1760, scale: 0.34, rotation: -0.35 });
   paintDot(girl, 0, 2, 80, {
     aspect: 0.13,
@@ -126,7 +126,7 @@ function paintGirlWithKite(sheet: Sheet): void {
   });
   paintKiteString(sheet, [
     girl.transformPoint(KITE_FLYER_HAND),
-    [660, 1880],
+    [650, 1930],
     kite.transformPoint([0, 0]),
   ]);
   paintKite(kite);

@@ -63,14 +63,14 @@ const EARS = [
 const FAR_LEGS: readonly Leg[] = [
   {
     edges: ['-88,-124 -76,-84 -70,-62 -56,-36 -52,-14', '-35,-18 -39,-32 -52,-62 -50,-82 -42,-120'],
-    hoof: { x: -43, y: -16, rotation: -0.2 },
+    hoof: { x: -43, y: -16 },
   },
   {
     edges: [
-      '44,-130 54,-98 74,-74 74,-74 54,-50 34,-34',
-      '45,-20 60,-32 80,-54 98,-68 96,-86 110,-130',
+      '44,-130 54,-98 72,-72 72,-72 62,-42 52,-16',
+      '70,-14 76,-34 86,-54 96,-68 96,-86 110,-130',
     ],
-    hoof: { x: 39, y: -27, rotation: 0.85 },
+    hoof: { x: 61, y: -16 },
   },
 ];
 const NEAR_LEGS: readonly Leg[] = [
@@ -83,10 +83,10 @@ const NEAR_LEGS: readonly Leg[] = [
   },
   {
     edges: [
-      '62,-156 72,-120 102,-96 134,-76 156,-48 168,-24',
-      '184,-32 175,-48 160,-78 156,-94 138,-106 133,-128 131,-160',
+      '62,-156 72,-120 102,-96 128,-72 140,-42 144,-15',
+      '163,-17 159,-42 153,-74 151,-90 138,-106 133,-128 131,-160',
     ],
-    hoof: { x: 176, y: -28, rotation: -0.5 },
+    hoof: { x: 153, y: -16 },
   },
 ];
 const HOOF = '-10,0 -10,0 -15,16 -15,16 11,17 11,17 10,0 10,0';
@@ -171,7 +171,7 @@ function paintHead(sheet: Sheet): void {
   paintStroke(sheet, '-207,-204 -196,-207 -189,-215', { width: 2.6, density: 1.6, roughness: 0 });
 }
 
-/** Paints a horse that trots to the left, 500 units long and 320 tall. The origin is on the ground. */
+/** Paints a horse that steps to the left, 500 units long and 320 tall. The origin is on the ground. */
 export function paintHorse(sheet: Sheet): void {
   for (const lock of TAIL) {
     paintStroke(sheet, lock, { ...HAIR, width: 25, pressure: [0.4, 0.8, 1, 0.6, 0.04] });

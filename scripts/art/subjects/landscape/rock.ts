@@ -1,14 +1,6 @@
 import { paintDot, paintStroke, paintWash } from '../../engine/brush';
 import { smoothstep } from '../../engine/math';
-import {
-  BLUE_INK,
-  INDIGO,
-  INK,
-  OCHRE,
-  SAP_GREEN,
-  mixPigments,
-  type Pigment,
-} from '../../engine/pigments';
+import { INDIGO, INK, mixPigments, type Pigment } from '../../engine/pigments';
 import type { Sheet } from '../../engine/sheet';
 import { parsePoints, type Point } from '../../engine/spline';
 import type { Mask } from '../../engine/style';
@@ -85,19 +77,4 @@ export function paintSnowyRock(sheet: Sheet): void {
   const mask = paintRock(sheet, ROCK_BLUE, 1.6);
   paintWash(sheet, SNOW_COVER, { ...WHITE_FILL, roughness: 6, mask });
   paintDot(sheet, 30, -18, 26, { pigment: INDIGO, density: 0.14, bleed: 6, softness: 0.7, mask });
-}
-
-/** Paints a sunlit rock with moss on its top, 135 units wide, that stands on the origin. */
-export function paintMossyRock(sheet: Sheet): void {
-  const mask = paintRock(sheet, mixPigments(BLUE_INK, OCHRE, 0.5), 0.2);
-  paintStroke(sheet, TOP_FACE, {
-    width: 40,
-    pigment: SAP_GREEN,
-    density: 0.6,
-    opacity: 0.6,
-    pressure: 1,
-    bleed: 7,
-    softness: 0.7,
-    mask,
-  });
 }

@@ -1,10 +1,10 @@
 import { LEAF_PRESSURE, paintStroke, paintWash } from '../../engine/brush';
 import { lerp, smoothstep } from '../../engine/math';
-import { sampleFractal } from '../../engine/noise';
-import { INK, OCHRE, mixPigments, type Pigment } from '../../engine/pigments';
+import { OCHRE, mixPigments, type Pigment } from '../../engine/pigments';
 import { transformSheet, type Sheet } from '../../engine/sheet';
-import { parsePoints, sampleSpline, type Point } from '../../engine/spline';
+import { type Point } from '../../engine/spline';
 import type { MarkOptions, Mask } from '../../engine/style';
+import { paintBrokenEdge, traceRoughEdge } from '../../techniques/terrainMarks';
 
 /** Coordinates are sheet pixels. */
 export interface SandDune {
@@ -16,13 +16,6 @@ export interface SandDune {
 }
 
 const SHADOW_WIDTH = 520;
-
-function traceRoughEdge(path: string): Point[] {
-  return sampleSpline(parsePoints(path), 8).map(([x, y]) => [
-    x + 7 * sampleFractal(y / 40, x / 90, 3),
-    y + 8 * sampleFractal(x / 70, y / 90, 3),
-  ]);
-}
 
 /** Paints broad, dry side-brush strokes (侧锋) that run parallel to `crest` down the slope. */
 function paintSlopeTexture(
@@ -86,21 +79,6 @@ function paintLeeShadow(sheet: Sheet, spine: readonly Point[], style: MarkOption
   }
 }
 
-function paintBrokenCrest(sheet: Sheet, crest: readonly Point[], pigment: Pigment): void {
-  const { random } = sheet;
-  for (let index = 0; index < crest.length - 8; index += 24) {
-    paintStroke(sheet, crest.slice(index, index + Math.round(random(14, 30))), {
-      width: random(6, 13),
-      pigment: mixPigments(pigment, INK, 0.5),
-      density: random(0.35, 0.8),
-      pressure: [0.1, 1, 0.35, 0.8, 0.1],
-      side: -0.6,
-      dryness: [0.3, 0.4, 0.6],
-      roughness: 2,
-    });
-  }
-}
-
 /** Paints a dune that hides everything between its crest and the bottom of the sheet. */
 export function paintSandDune(sheet: Sheet, dune: SandDune, shadowPigment: Pigment): void {
   const crest = traceRoughEdge(dune.crest);
@@ -122,5 +100,5 @@ export function paintSandDune(sheet: Sheet, dune: SandDune, shadowPigment: Pigme
   });
   paintSlopeTexture(sheet, crest, shadowPigment, mask);
   paintLeeShadow(sheet, spine, { pigment: shadowPigment, density: dune.shadowDensity, mask });
-  paintBrokenCrest(sheet, crest, shadowPigment);
+  paintBrokenEdge(sheet, crest, 0.8);
 }

@@ -7,8 +7,8 @@ const MAX_VISIBLE_ASPECT_RATIO = 0.76;
 /** Fractions of a backdrop's height: it is pale down to the first; its subject ends at the second. */
 const TEXT_ZONE_END = 0.66;
 const SUBJECT_END = 0.87;
-/** Leaves room for the wash to fade out above the footer. */
-const PAGE_BOTTOM_MARGIN = 30;
+/** Leaves room for one notice or instruction above the footer's buttons. */
+const PAGE_BOTTOM_MARGIN = 44;
 
 type BackdropLayout = {
   frame: { top: number; left: number; width: number; height: number };

@@ -9,6 +9,9 @@ import { useFollowScroll } from '../layout/useFollowScroll';
 import { PoemHeading } from './PoemHeading';
 import { VerseWash } from './VerseWash';
 
+/** A long poem's wash continues to the footer, so that it covers the whole subject evenly. */
+const LONG_POEM_WASH_OVERHANG = 24;
+
 type Props = {
   poem: Poem;
   /** The line to keep in view. */
@@ -28,9 +31,16 @@ export function PoemSheet({
   const { textZoneHeight, pageHeight, subjectHeight } = useBackdropLayout();
   const { scrollViewRef, recordViewportLayout, recordRowLayout } = useFollowScroll(activeLineIndex);
   const minHeight = isQuatrain(poem) ? textZoneHeight : pageHeight;
+  const washOverhang = isQuatrain(poem) ? 0 : LONG_POEM_WASH_OVERHANG;
+  const [viewportHeight, setViewportHeight] = useState(pageHeight);
   const [textHeight, setTextHeight] = useState(minHeight);
   const [hasScrolled, setHasScrolled] = useState(false);
   const exceedsTextZone = textHeight > textZoneHeight;
+
+  function handleViewportLayout(event: LayoutChangeEvent): void {
+    recordViewportLayout(event);
+    setViewportHeight(Math.ceil(event.nativeEvent.layout.height));
+  }
 
   function handleTextLayout({ nativeEvent }: LayoutChangeEvent): void {
     setTextHeight(Math.floor(nativeEvent.layout.height));
@@ -40,7 +50,7 @@ export function PoemSheet({
     <View style={styles.viewport}>
       <ScrollView
         ref={scrollViewRef}
-        onLayout={recordViewportLayout}
+        onLayout={handleViewportLayout}
         onScroll={() => setHasScrolled(true)}
         alwaysBounceVertical={false}
         contentContainerStyle={styles.fill}
@@ -51,10 +61,10 @@ export function PoemSheet({
           testID="poem-background"
           onPress={onBackgroundPress}
           // The padding lets the end of a long poem scroll clear of the painting's subject.
-          style={[styles.fill, exceedsTextZone && { paddingBottom: subjectHeight }]}
+          style={[styles.fill, exceedsTextZone && { paddingBottom: subjectHeight + washOverhang }]}
         >
           <View testID="poem-text" onLayout={handleTextLayout} style={[styles.text, { minHeight }]}>
-            {exceedsTextZone && <VerseWash top={textZoneHeight} />}
+            {exceedsTextZone && <VerseWash top={textZoneHeight} overhang={washOverhang} />}
             <PoemHeading poem={poem} />
             {poem.lines.map((_, lineIndex) => (
               <View key={lineIndex} onLayout={(event) => recordRowLayout(lineIndex, event)}>
@@ -64,7 +74,9 @@ export function PoemSheet({
           </View>
         </Pressable>
       </ScrollView>
-      {textHeight > pageHeight && !hasScrolled && <ScrollHint backgroundColor={themeColors.page} />}
+      {textHeight > viewportHeight && !hasScrolled && (
+        <ScrollHint backgroundColor={themeColors.page} />
+      )}
     </View>
   );
 }

@@ -47,6 +47,6 @@ export const ExplainedLine = memo(function ExplainedLine({
 });
 
 const styles = StyleSheet.create({
-  line: { gap: 4, paddingVertical: 6 },
+  line: { gap: 3, paddingVertical: 5 },
   meaning: { paddingHorizontal: HORIZONTAL_PADDING },
 });

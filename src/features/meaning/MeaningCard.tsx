@@ -19,7 +19,7 @@ export function MeaningCard({ poem, spokenLineIndex }: Props): ReactElement {
   const { subjectHeight } = useBackdropLayout();
   const { scrollViewRef, recordViewportLayout, recordRowLayout } = useFollowScroll(spokenLineIndex);
   const [hasScrolled, setHasScrolled] = useState(false);
-  const marginBottom = sizeClass === 'compact' || isFontLarge ? 6 : subjectHeight * 0.88;
+  const marginBottom = sizeClass === 'compact' || isFontLarge ? 6 : subjectHeight;
 
   return (
     <OutlinedCard style={[styles.card, { width: contentWidth, marginBottom }]}>

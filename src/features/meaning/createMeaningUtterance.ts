@@ -17,5 +17,5 @@ export function createMeaningUtterance(poem: Poem, locale: Locale): Utterance {
     ...segment,
     text: `${segment.text}意思是：${lines[lineIndex][locale]}`,
   }));
-  return [createHeadingSegment(poem), sceneSegment, ...explainedSegments];
+  return [createHeadingSegment(poem), ...explainedSegments, sceneSegment];
 }

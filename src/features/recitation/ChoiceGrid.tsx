@@ -69,12 +69,7 @@ export function ChoiceGrid({ check, player, onChoose }: Props): ReactElement {
         );
       })}
       <View style={[styles.slot, { width, height }]}>
-        <ListenButton
-          player={player}
-
-          isIconOnly
-          onListen={speakRemainingChoices}
-        />
+        <ListenButton player={player} isIconOnly onListen={speakRemainingChoices} />
       </View>
     </View>
   );

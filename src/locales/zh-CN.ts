@@ -13,7 +13,7 @@ export const zhCN: typeof en = {
   speech: {
     listen: '听一听',
     stop: '停止',
-    missingVoice: '请在系统设置中添加中文语音。',
+    missingVoice: '请到系统设置添加中文语音。',
   },
   levels: { basic: '基础', advanced: '进阶', all: '全部' },
   modes: { couplet: '诗句接龙', blank: '选字填空', author: '猜猜诗人', mixed: '综合挑战' },
